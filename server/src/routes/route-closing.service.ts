@@ -1,0 +1,29 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Database } from '../database/database.js';
+import { DATABASE } from '../database/database.module.js';
+import { NOW } from '../database/schema/columns.js';
+import { routes } from '../database/schema/index.js';
+
+@Injectable()
+export class RouteClosingService {
+  constructor(@Inject(DATABASE) private readonly db: Database) {}
+
+  /** Closes the open routes of `date`, or only one collector's, and returns how many it closed. */
+  async closeRoutes(date: string, collectorId?: string): Promise<number> {
+    const closedRoutes = await this.db
+      .update(routes)
+      // The column would round to the nearest millisecond, which can lie in the future.
+      .set({ closesAt: sql`date_trunc('milliseconds', now())` })
+      .where(
+        and(
+          eq(routes.date, date),
+          gt(routes.closesAt, NOW),
+          collectorId === undefined ? undefined : eq(routes.collectorId, collectorId),
+        ),
+      )
+      .returning({ id: routes.id });
+
+    return closedRoutes.length;
+  }
+}
