@@ -1,0 +1,3 @@
+import type { es } from '../es';
+
+export const agreement: typeof es.agreement = {};
