@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { tones, type Tone } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TextLink } from './TextLink';
+
+interface BannerProps {
+  message: string;
+  tone: Tone;
+  icon: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone, icon, action }: BannerProps) {
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: background }]}>
+      <View accessible role="alert" aria-live="polite" style={styles.content}>
+        <Icon name={icon} color={foreground} />
+        <AppText variant="message" color={foreground} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+      {action && <TextLink label={action.label} color={foreground} onPress={action.onPress} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexBasis: 170,
+    gap: 10,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+});

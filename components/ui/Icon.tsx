@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { colors } from '@/constants/colors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** A decorative glyph. The control that contains it carries the accessible label. */
+export function Icon({ name, size = 20, color = colors.text }: IconProps) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends Omit<ViewProps, 'children'> {
+  title: string;
+  titleColor?: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** False for a row that heads a card, which has its own padding. */
+  isPadded?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  isPadded = true,
+  onPress,
+  style,
+  ...viewProps
+}: ListRowProps) {
+  const rowStyle = [styles.row, isPadded && styles.padded, style];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="item" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable onPress={onPress} style={rowStyle} {...viewProps}>
+        {content}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={rowStyle} {...viewProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  padded: { paddingVertical: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
+import { fonts } from '@/constants/typography';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** `tab` switches the content below; `radio` picks a form value. */
+  optionRole?: 'tab' | 'radio';
+}
+
+/** Scrolls sideways when large text makes the options wider than the screen. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  optionRole = 'radio',
+}: SegmentedControlProps<Value>) {
+  const isTabList = optionRole === 'tab';
+
+  return (
+    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.options}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const textColor = isSelected ? colors.onPrimary : colors.textSecondary;
+
+          return (
+            <Touchable
+              key={option.value}
+              role={optionRole}
+              aria-selected={isTabList ? isSelected : undefined}
+              aria-checked={isTabList ? undefined : isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.option}
+            >
+              <View style={[styles.optionContent, isSelected && styles.selected]}>
+                <AppText variant="control" color={textColor}>
+                  {option.label}
+                </AppText>
+                {option.count !== undefined && (
+                  <AppText variant="control" color={textColor} style={styles.count}>
+                    {option.count}
+                  </AppText>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: colors.track, borderRadius: radius.control, overflow: 'hidden' },
+  options: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  option: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
+  optionContent: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 6,
+    borderRadius: radius.tile,
+  },
+  selected: { backgroundColor: colors.primary },
+  count: { fontFamily: fonts.medium },
+});

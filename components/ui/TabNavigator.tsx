@@ -1,0 +1,73 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import { fonts } from '@/constants/typography';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const TAB_BAR_HEIGHT = 64;
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+interface TabDefinition {
+  /** The route's file name, without extension. */
+  name: string;
+  title: string;
+  icon: IconName;
+  focusedIcon: IconName;
+}
+
+function getTabColor(isFocused: boolean): string {
+  return isFocused ? colors.text : colors.textSecondary;
+}
+
+export function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      {tabs.map(({ name, title, icon, focusedIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? focusedIcon : icon} size={24} color={getTabColor(focused)} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <AppText
+                variant="chip"
+                color={getTabColor(focused)}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={{ fontFamily: focused ? fonts.bold : fonts.medium }}
+              >
+                {title}
+              </AppText>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: spacing.xs,
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    elevation: 0,
+  },
+});
