@@ -1,0 +1,96 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { parse, type Options } from 'csv-parse';
+import { parse as parseSync } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import {
+  findHeaderRow,
+  HEADER_SEARCH_ROW_COUNT,
+  type HeaderScorer,
+  type Table,
+  type TableRow,
+} from './table.js';
+
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_BYTE_COUNT = 256 * 1024;
+
+const CSV_OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+  max_record_size: 1024 * 1024,
+};
+
+interface HeaderCandidate extends TableRow {
+  delimiter: string;
+  /** Differs from `rowNumber` after a quoted line break. */
+  lineNumber: number;
+}
+
+function parseHeaderCandidates(text: string, delimiter: string): HeaderCandidate[] {
+  const candidates: HeaderCandidate[] = [];
+  let lineNumber = 1;
+
+  parseSync(text, {
+    ...CSV_OPTIONS,
+    delimiter,
+    to: HEADER_SEARCH_ROW_COUNT,
+    // Quotes are malformed under every delimiter but the file's own.
+    skip_records_with_error: true,
+    on_record: (cells, { records, lines }) => {
+      candidates.push({ rowNumber: records, cells, delimiter, lineNumber });
+      lineNumber = lines + 1;
+
+      return cells;
+    },
+  });
+
+  return candidates;
+}
+
+async function* readRows(filePath: string, encoding: string, header: HeaderCandidate) {
+  // Parsing starts at the header: csv-parse builds an Error for every record whose length differs
+  // from the first record's, which a title row would make four times slower.
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter: header.delimiter,
+    from_line: header.lineNumber,
+  });
+  const file = createReadStream(filePath).on('error', (error) => parser.destroy(error));
+  const records: AsyncIterable<string[]> = file.pipe(iconv.decodeStream(encoding)).pipe(parser);
+
+  try {
+    let rowNumber = header.rowNumber;
+    for await (const cells of records) {
+      if (rowNumber > header.rowNumber) yield { rowNumber, cells };
+      rowNumber += 1;
+    }
+  } finally {
+    file.destroy();
+  }
+}
+
+export async function openCsvTable(
+  filePath: string,
+  scoreHeader: HeaderScorer,
+): Promise<Table | undefined> {
+  const bytes = await readFile(filePath);
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (encoding === null) {
+    throw new Error(
+      `${filePath} is not UTF-8, UTF-16 or Windows-1252 text; save it as CSV or XLSX`,
+    );
+  }
+
+  const text = iconv.decode(bytes.subarray(0, HEADER_SEARCH_BYTE_COUNT), encoding);
+  const candidates = DELIMITERS.flatMap((delimiter) => parseHeaderCandidates(text, delimiter));
+  const header = findHeaderRow(candidates, scoreHeader);
+
+  return header && { header: header.cells, readRows: () => readRows(filePath, encoding, header) };
+}
