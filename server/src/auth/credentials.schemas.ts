@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 10;
 
-export const passwordSchema = z.string().min(10).max(128);
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
+
+export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

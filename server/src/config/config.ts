@@ -70,3 +70,7 @@ export function loadConfig(): Config {
 
   return parseConfig(process.env);
 }
+
+export function getContactHours(config: Config): { start: string; end: string } {
+  return { start: config.CONTACT_HOURS_START, end: config.CONTACT_HOURS_END };
+}

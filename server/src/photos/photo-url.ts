@@ -1,0 +1,3 @@
+export function buildPhotoUrl(photoId: string): string {
+  return `/photos/${photoId}`;
+}
