@@ -6,6 +6,9 @@ import { StartupError } from './startup-error.js';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
+const DATABASE_URL_HINT =
+  'must be set, in the environment or in .env, to a PostgreSQL address such as postgres://user:password@localhost:5432/aldaba';
+
 const commaSeparatedListSchema = z
   .string()
   .transform((list) => list.split(',').map((item) => item.trim()));
@@ -19,11 +22,7 @@ const timeOfDaySchema = z.iso.time({ precision: -1, error: 'must have the form H
 
 const configSchema = z
   .object({
-    DATABASE_URL: z.url({
-      protocol: /^postgres(ql)?$/,
-      error:
-        'must be set, in the environment or in .env, to a PostgreSQL address such as postgres://user:password@localhost:5432/aldaba',
-    }),
+    DATABASE_URL: z.string(DATABASE_URL_HINT).regex(/^postgres(ql)?:\/\//, DATABASE_URL_HINT),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PHOTO_DIRECTORY: z

@@ -34,9 +34,10 @@ function convertSchema(source: unknown) {
     // Output mode forbids additional properties, so a new field would break installed apps.
     io: 'input',
     override: ({ jsonSchema }) => {
-      // zod repeats each format as a long regular expression.
+      // zod repeats each format, as a long pattern or as a keyword that OpenAPI 3.0 lacks.
       if (jsonSchema.format !== undefined) {
         delete jsonSchema.pattern;
+        delete jsonSchema.contentEncoding;
       }
     },
   });
