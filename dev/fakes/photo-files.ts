@@ -3,7 +3,12 @@ import type { PhotoFileStore } from '@/lib/device/services';
 import type { FakeDevice } from './device';
 
 /** The data URI of each photo, by `userId/fileName`. */
-export type PhotoFiles = Map<string, string>;
+export interface PhotoFiles {
+  keys(): Iterable<string>;
+  get(path: string): string | undefined;
+  set(path: string, dataUri: string): void;
+  delete(path: string): void;
+}
 
 function decodeDataUri(dataUri: string): Uint8Array<ArrayBuffer> {
   const base64 = dataUri.slice(dataUri.indexOf(',') + 1);

@@ -2,16 +2,10 @@ import initSqlJs, { type Database } from 'sql.js';
 
 import type { DatabaseService, SqlConnection } from '@/lib/device/services';
 
+import { addFullDiskFault, assertMatchingKey } from './database-faults';
 import type { FakeDevice } from './device';
 
-const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete|replace|create|alter|drop)\b/i;
-
-function rollBackOpenTransaction(database: Database): void {
-  // The savepoint starts a transaction when none is open, so the rollback always succeeds.
-  database.run('SAVEPOINT before_rollback; ROLLBACK');
-}
-
-function createConnection(device: FakeDevice, database: Database): SqlConnection {
+function createConnection(database: Database): SqlConnection {
   let isClosed = false;
 
   return {
@@ -20,17 +14,12 @@ function createConnection(device: FakeDevice, database: Database): SqlConnection
         throw new Error('Access to closed resource');
       }
 
-      if (device.getState().isDiskFull && WRITE_STATEMENT_PATTERN.test(sql)) {
-        // SQLITE_FULL ends the transaction, so the caller's own ROLLBACK fails afterwards.
-        rollBackOpenTransaction(database);
-        throw new Error('Error code 13: database or disk is full');
-      }
-
       return database.exec(sql, parameters)[0]?.values ?? [];
     },
 
     async close() {
-      rollBackOpenTransaction(database);
+      // Closing discards the open transaction. The savepoint opens one if there is none.
+      database.run('SAVEPOINT closing; ROLLBACK');
       isClosed = true;
     },
   };
@@ -46,13 +35,10 @@ export function createSqlJsDatabases(device: FakeDevice): DatabaseService {
     async openDatabase(name, keyHex) {
       const sqlJs = await initSqlJs();
       const file = files.get(name) ?? { database: new sqlJs.Database(), keyHex };
+      assertMatchingKey(keyHex, file.keyHex);
       files.set(name, file);
 
-      if (file.keyHex !== keyHex) {
-        throw new Error('Error code 26: file is not a database');
-      }
-
-      return createConnection(device, file.database);
+      return addFullDiskFault(device, createConnection(file.database));
     },
 
     async deleteDatabase(name) {

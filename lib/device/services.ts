@@ -24,6 +24,7 @@ export interface DatabaseService {
   hasDatabase(name: string): Promise<boolean>;
   /** Opens or creates the database. `keyHex` is its 256-bit encryption key. */
   openDatabase(name: string, keyHex: string): Promise<SqlConnection>;
+  /** Does nothing when the database is absent. Close its connection first. */
   deleteDatabase(name: string): Promise<void>;
 }
 
@@ -78,6 +79,7 @@ export interface LocationService {
   requestAccess(): Promise<LocationAccess>;
   /** Opens the system dialog or screen that switches location on. */
   promptToEnableServices(): Promise<void>;
+  /** Delivers nothing without access, so start a new watch when the access changes. */
   watchFixes(onFix: (fix: LocationFix) => void): Unsubscribe;
 }
 
@@ -99,7 +101,9 @@ export interface BiometricService {
   authenticateUser(labels: { prompt: string; cancel: string }): Promise<boolean>;
 }
 
+/** Documents are set on Letter paper. Their HTML must declare `@page { margin: 0.5in }`. */
 export interface DocumentService {
+  /** `fileName` includes the `.pdf` extension. */
   sharePdf(document: { html: string; fileName: string }): Promise<void>;
   printHtml(html: string): Promise<void>;
 }
