@@ -34,3 +34,8 @@ export function addMonths(date: string, monthCount: number): string {
 export function getDaysBetween(startDate: string, endDate: string): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
+
+/** Returns the UTC instant at which `date` starts in `timeZone`. */
+export function getStartOfDate(date: string, timeZone: string): string {
+  return moment.tz(date, CALENDAR_DATE_FORMAT, timeZone).toISOString();
+}
