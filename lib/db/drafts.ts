@@ -1,0 +1,77 @@
+import { eq, isNotNull, type SQL } from 'drizzle-orm';
+
+import { EMPTY_PROCEDURE_FORM } from '@/lib/domain/procedure-form';
+
+import type { Database } from './database';
+import { deleteOrphanFiles, type PhotoStorage } from './photo-files';
+import { listPhotos, type StoredPhoto } from './photos';
+import { drafts, photos, procedures } from './schema';
+
+type DraftRow = typeof drafts.$inferSelect;
+
+export type Draft = DraftRow & { photos: StoredPhoto[] };
+
+/** A field that is omitted keeps its stored value. */
+export type DraftUpdate = Pick<DraftRow, 'id' | 'visitId'> & Partial<DraftRow>;
+
+function findDraft(database: Database, condition: SQL): Promise<Draft | null> {
+  return database.read(async (db) => {
+    const [draft] = await db.select().from(drafts).where(condition);
+
+    return draft
+      ? { ...draft, photos: await listPhotos(db, eq(photos.procedureId, draft.id)) }
+      : null;
+  });
+}
+
+export function getDraft(database: Database, visitId: string): Promise<Draft | null> {
+  return findDraft(database, eq(drafts.visitId, visitId));
+}
+
+/** Returns the draft whose camera capture has not returned. */
+export function getCapturingDraft(database: Database): Promise<Draft | null> {
+  return findDraft(database, isNotNull(drafts.pendingPhotoTag));
+}
+
+export function saveDraft(database: Database, update: DraftUpdate): Promise<void> {
+  return database.write(async (db, markChanged) => {
+    const [updatedDraft] = await db
+      .update(drafts)
+      .set(update)
+      .where(eq(drafts.id, update.id))
+      .returning({ id: drafts.id });
+
+    if (updatedDraft) {
+      markChanged('drafts');
+      return;
+    }
+
+    const [procedure] = await db
+      .select({ id: procedures.id })
+      .from(procedures)
+      .where(eq(procedures.id, update.id));
+
+    // A debounced edit can arrive after the procedure is saved.
+    if (!procedure) {
+      await db.insert(drafts).values({ ...update, form: update.form ?? EMPTY_PROCEDURE_FORM });
+      markChanged('drafts', 'credits', 'queue', 'routes');
+    }
+  });
+}
+
+/** Deletes the draft with its photos. Does nothing once it is saved as a procedure. */
+export async function discardDraft(storage: PhotoStorage, draftId: string): Promise<void> {
+  await storage.database.write(async (db, markChanged) => {
+    const [draft] = await db
+      .delete(drafts)
+      .where(eq(drafts.id, draftId))
+      .returning({ id: drafts.id });
+
+    if (draft) {
+      await db.delete(photos).where(eq(photos.procedureId, draftId));
+      markChanged('drafts', 'credits', 'queue', 'routes');
+    }
+  });
+
+  await deleteOrphanFiles(storage);
+}

@@ -1,0 +1,5 @@
+export * from './cached-responses';
+export * from './field-work';
+export * from './portfolio';
+export * from './queue';
+export * from './routes';
