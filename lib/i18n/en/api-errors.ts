@@ -1,3 +1,39 @@
 import type { es } from '../es';
 
-export const apiErrors: typeof es.apiErrors = {};
+export const apiErrors: typeof es.apiErrors = {
+  kinds: {
+    unreachable: 'No connection to the server. Check your signal and try again.',
+    timeout: 'The server took too long to respond. Try again.',
+    invalid_response: 'This network blocks the server. Try mobile data or another network.',
+    server_unavailable: 'The server is unavailable. Try again in a few minutes.',
+    unauthorized: 'Your session expired. Sign in again.',
+    account_disabled: 'Account disabled. Talk to your supervisor.',
+    rejected: 'The server rejected the request.',
+  },
+  codes: {
+    collector_inactive: 'That collector’s account is disabled. Choose another.',
+    collector_not_found: 'That collector is not on your team.',
+    forbidden: 'Your account is not allowed to do this.',
+    guarantee_not_found: 'The guarantee is no longer in the system.',
+    id_conflict: 'The system already has another record with this identifier.',
+    invalid_photo: 'The photo’s file is damaged.',
+    payload_too_large: 'The upload is too large.',
+    photo_file_missing: 'The photo’s file is no longer on this phone.',
+    photo_limit_reached: 'The procedure already has the maximum of 10 photos.',
+    photo_not_found: 'The photo is not in the system.',
+    photo_not_local: 'The photo can no longer be deleted because its upload has started.',
+    photo_too_large: 'The photo is larger than 5 MB.',
+    procedure_not_found: 'The procedure is not in the system, or you have no access to it.',
+    promise_date_out_of_range: 'The payment date must be 1 to 30 days after the procedure.',
+    notes_required: 'This outcome needs notes of at least 10 characters.',
+    route_closed: 'The route is already closed.',
+    route_not_found: 'No route is assigned for this date.',
+    same_collector: 'The visit already belongs to that collector.',
+    too_many_attempts: 'Too many attempts. Wait a few minutes.',
+    visit_already_reassigned: 'The visit was already reassigned.',
+    visit_already_visited: 'The visit was already made and cannot be reassigned.',
+    visit_not_found: 'The visit is not in the system, or you have no access to it.',
+    wrong_credentials: 'Wrong credentials. Check your email and password.',
+    wrong_current_password: 'The current password is wrong.',
+  },
+};

@@ -1,0 +1,23 @@
+import { Banner } from '@/components/ui/Banner';
+import { useRetryMutation, useUnsyncedWorkQuery } from '@/hooks/sync';
+import { useTranslation } from '@/hooks/translation';
+
+/** Renders nothing while no item has failed. */
+export function FailedItemsBanner() {
+  const { t } = useTranslation();
+  const failedCount = useUnsyncedWorkQuery().data?.failedCount ?? 0;
+  const retry = useRetryMutation();
+
+  if (failedCount === 0) {
+    return null;
+  }
+
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      message={t('sync.failedBanner', { count: failedCount })}
+      action={{ label: t('sync.retryAll'), onPress: () => retry.mutate() }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, tones } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
+import { useUnsyncedWorkQuery } from '@/hooks/sync';
+import { useTranslation } from '@/hooks/translation';
+
+/** Shows the number of unsynced items and opens the Sync Queue. */
+export function SyncBadge() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const work = useUnsyncedWorkQuery().data;
+
+  if (!work) {
+    return null;
+  }
+
+  const isUpToDate = work.itemCount === 0;
+  const color = isUpToDate ? colors.text : tones.warning.foreground;
+
+  return (
+    <Touchable
+      accessibilityHint={t('sync.badge.hint')}
+      onPress={() => router.navigate('/sync')}
+      style={[styles.badge, !isUpToDate && styles.pending]}
+    >
+      <Icon name={isUpToDate ? 'cloud-done-outline' : 'cloud-upload-outline'} color={color} />
+      <AppText variant="control" color={color}>
+        {isUpToDate ? t('sync.badge.upToDate') : t('sync.badge.pending', { count: work.itemCount })}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  pending: { backgroundColor: tones.warning.background, borderColor: tones.warning.background },
+});

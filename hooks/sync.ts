@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useSession } from '@/context/session';
+import { createQueryKey } from '@/lib/db/query-client';
+import { discardFailedItem } from '@/lib/db/queue';
+import { countUnsyncedWork } from '@/lib/db/queue-counts';
+import { listQueueEntries } from '@/lib/db/queue-view';
+import { getStartOfDate } from '@/lib/domain/dates';
+import type { SyncStatus } from '@/lib/sync/sync-status';
+
+import { useToday } from './clock';
+import { useSaveMutation } from './save-mutation';
+
+export function useSyncStatus<Value>(selectValue: (status: SyncStatus) => Value): Value {
+  return useStore(useSession().syncEngine.status, selectValue);
+}
+
+export function useUnsyncedWorkQuery() {
+  const { database } = useSession();
+
+  return useQuery({
+    queryKey: createQueryKey('queue', 'counts'),
+    queryFn: () => countUnsyncedWork(database),
+  });
+}
+
+/** The unsynced items and those that were synced today. */
+export function useQueueQuery() {
+  const { user, database } = useSession();
+  const today = useToday();
+
+  return useQuery({
+    queryKey: createQueryKey('queue', 'entries', today),
+    queryFn: () => listQueueEntries(database, getStartOfDate(today, user.timeZone)),
+  });
+}
+
+/** Sends one item now, or every unsynced item without `itemId`. Pending until the sync ends. */
+export function useRetryMutation(itemId?: string) {
+  const { syncEngine } = useSession();
+
+  return useSaveMutation(() => syncEngine.retryItems(itemId));
+}
+
+export function useDiscardItemMutation() {
+  const session = useSession();
+
+  return useSaveMutation((itemId: string) => discardFailedItem(session, itemId));
+}

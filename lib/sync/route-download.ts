@@ -1,0 +1,42 @@
+import { hasUnsyncedProcedures } from '@/lib/db/queue-counts';
+import { findRoute, storeRouteBundle, storeRouteStatus } from '@/lib/db/routes';
+import { getLocalDate } from '@/lib/domain/dates';
+
+import type { SyncContext } from './sync-context';
+
+/** `blocked`: the route has an unsynced procedure, so the user must sync first. */
+export type DownloadResult = 'downloaded' | 'blocked';
+
+export async function downloadRoute(context: SyncContext, date: string): Promise<DownloadResult> {
+  const { user, database, api, status, signal } = context;
+
+  if (await hasUnsyncedProcedures(database, { collectorId: user.id, date })) {
+    return 'blocked';
+  }
+
+  await storeRouteBundle(database, await api.getRoute({ date }, signal));
+  await status.getState().recordSync();
+
+  return 'downloaded';
+}
+
+/** Updates today's route, if the collector has downloaded it, and merges in any new visit. */
+export async function pullRouteStatus(context: SyncContext): Promise<void> {
+  const { user, database, api, status, signal } = context;
+  const date = getLocalDate(Date.now(), user.timeZone);
+
+  if (!(await database.read((db) => findRoute(db, { collectorId: user.id, date })))) {
+    return;
+  }
+
+  const { hasMissingVisits } = await storeRouteStatus(
+    database,
+    await api.getRouteStatus(date, signal),
+  );
+
+  if (hasMissingVisits) {
+    await storeRouteBundle(database, await api.getRoute({ date }, signal));
+  }
+
+  await status.getState().recordSync();
+}
