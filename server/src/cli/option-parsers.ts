@@ -1,6 +1,7 @@
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { emailSchema } from '../auth/credentials.schemas.js';
+import { dateSchema } from '../common/field.schemas.js';
 
 const MAX_NAME_LENGTH = 120;
 
@@ -15,7 +16,7 @@ function createOptionParser<Value>(schema: z.ZodType<Value>, expectation: string
 
 export const parseEmail = createOptionParser(emailSchema, 'an email address');
 
-export const parseDate = createOptionParser(z.iso.date(), 'a date as YYYY-MM-DD');
+export const parseDate = createOptionParser(dateSchema, 'a date as YYYY-MM-DD');
 
 export const parseName = createOptionParser(
   z.string().trim().min(1).max(MAX_NAME_LENGTH),

@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { CliContext } from './cli-context.js';
 import { addDatabaseCommands } from './database.commands.js';
+import { addExportCommands } from './export.commands.js';
 import { addImportCommands } from './import.commands.js';
 import { addRouteCommands } from './route.commands.js';
 import { addUserCommands } from './user.commands.js';
@@ -28,6 +29,7 @@ export async function runCli(args: string[], context: CliContext): Promise<numbe
   addUserCommands(program, context);
   addImportCommands(program, context);
   addRouteCommands(program, context);
+  addExportCommands(program, context);
 
   try {
     await program.parseAsync(args, { from: 'user' });

@@ -1,9 +1,9 @@
+import { centsSchema } from '../../common/field.schemas.js';
 import { CellError, normalizeText, type Cell, type CellType } from './cell.js';
 import { normalizeSign } from './number-cells.js';
 
-const MAX_AMOUNT_CENTS = 99_999_999_999;
-
-const CURRENCY = / ?(?:MXN|MX\$|\$|M\.? ?N\.?|pesos) ?/gi;
+const CURRENCY_PREFIX = /^([-−(]?) ?(?:MXN ?\$?|MX\$|\$) ?/i;
+const CURRENCY_SUFFIX = / ?(?:MXN|M\.? ?N\.?|pesos|\$)$/i;
 const ACCOUNTING_ZERO = '-';
 
 // 1.500 is one and a half pesos with a decimal point, and 1,500 pesos with a decimal comma.
@@ -12,7 +12,8 @@ const DECIMAL_POINT_AMOUNT = /^(-?)(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+|(?=\.))(?:\.(
 const DECIMAL_COMMA_AMOUNT = /^(-?)(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d{1,2}))?$/;
 
 function parsePesoText(cell: string): number {
-  const text = normalizeSign(normalizeText(cell).replace(CURRENCY, ''));
+  const bareText = normalizeText(cell).replace(CURRENCY_PREFIX, '$1').replace(CURRENCY_SUFFIX, '');
+  const text = normalizeSign(bareText);
   if (text === ACCOUNTING_ZERO) return 0;
 
   if (AMBIGUOUS_AMOUNT.test(text)) {
@@ -46,7 +47,9 @@ function parseCentavos(cell: Cell): number {
 function createAmountType({ allowsNegative }: { allowsNegative: boolean }): CellType {
   function requireAmountRange(cents: number): number {
     if (cents < 0 && !allowsNegative) throw new CellError('must not be negative');
-    if (Math.abs(cents) > MAX_AMOUNT_CENTS) throw new CellError('is above $999,999,999.99');
+    if (!centsSchema.safeParse(Math.abs(cents)).success) {
+      throw new CellError('is above $999,999,999.99');
+    }
 
     return cents;
   }

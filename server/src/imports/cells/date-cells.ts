@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { dateSchema } from '../../common/field.schemas.js';
 import { CellError, normalizeText, type Cell, type CellType } from './cell.js';
 
 const MIN_YEAR = 1950;
@@ -23,8 +23,6 @@ const TIME_OF_DAY = /[ t]\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]\.? ?m\.?)?$
 const YEAR_FIRST = /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})$/;
 const COMPACT = /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/;
 const DAY_FIRST = /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2}|[a-z]+)\.?[-/. ](?<year>\d{4}|\d{2})$/;
-
-const isoDateSchema = z.iso.date();
 
 function parseYear(text: string): number {
   if (text.length === 4) return Number(text);
@@ -56,7 +54,7 @@ function parseDate(cell: Cell): string {
 
   const month = String(parseMonth(parts.month));
   const isoDate = `${year}-${month.padStart(2, '0')}-${parts.day.padStart(2, '0')}`;
-  if (!isoDateSchema.safeParse(isoDate).success) {
+  if (!dateSchema.safeParse(isoDate).success) {
     throw new CellError('is an impossible date; the order is day/month/year or year-month-day');
   }
 

@@ -9,6 +9,9 @@ const MAX_EXACT_SPREADSHEET_INTEGER = 999_999_999_999_999;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 
+// An extension, a second number, or the decimals of a number exported as a float.
+const PHONE_SUFFIX = /(?:ext|[/;]).*$|(?<=^\d+)\.00?$/i;
+
 function parseText(cell: Cell, maxLength: number): string {
   const text = normalizeText(cell);
 
@@ -35,7 +38,7 @@ function parseKey(cell: Cell): string {
 function maskPhone(cell: Cell): string | null {
   assertDigitsIntact(cell);
 
-  const firstNumber = normalizeText(cell).replace(/(?:ext|[/;]).*$|\.00?$/i, '');
+  const firstNumber = normalizeText(cell).replace(PHONE_SUFFIX, '');
   const digits = firstNumber.replace(/\D/g, '');
   if (digits.length < VISIBLE_PHONE_DIGIT_COUNT) return null;
 

@@ -12,7 +12,7 @@ import {
   type TableRow,
 } from './table.js';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_BYTE_COUNT = 256 * 1024;
 
@@ -28,6 +28,19 @@ interface HeaderCandidate extends TableRow {
   delimiter: string;
   /** Differs from `rowNumber` after a quoted line break. */
   lineNumber: number;
+}
+
+function detectEncoding(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (encoding === null) {
+    throw new Error('The file is not UTF-8, UTF-16 or Windows-1252 text; save it as CSV or XLSX');
+  }
+
+  // iconv finds the byte order of UTF-16, which chardet can get wrong in a short file.
+  return encoding.replace(/-[lb]e$/, '');
 }
 
 function parseHeaderCandidates(text: string, delimiter: string): HeaderCandidate[] {
@@ -78,15 +91,7 @@ export async function openCsvTable(
   scoreHeader: HeaderScorer,
 ): Promise<Table | undefined> {
   const bytes = await readFile(filePath);
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: bytes.length,
-  });
-  if (encoding === null) {
-    throw new Error(
-      `${filePath} is not UTF-8, UTF-16 or Windows-1252 text; save it as CSV or XLSX`,
-    );
-  }
+  const encoding = detectEncoding(bytes);
 
   const text = iconv.decode(bytes.subarray(0, HEADER_SEARCH_BYTE_COUNT), encoding);
   const candidates = DELIMITERS.flatMap((delimiter) => parseHeaderCandidates(text, delimiter));
