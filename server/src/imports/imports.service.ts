@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../database/database.js';
 import { DATABASE } from '../database/database.module.js';
+import { checkDateOrder } from './date-order.js';
 import { matchColumns, requireColumns } from './header.js';
 import type { ImportDefinition, ImportSummary } from './import-definition.js';
 import { formatErrorList, mergeErrorLists } from './import-errors.js';
@@ -41,10 +42,11 @@ export class ImportsService {
       if (rowCount === 0) throw new Error(`${filePath} has no rows below its header`);
 
       onProgress?.(`Checking ${rowCount} rows`);
+      let errorList = mergeErrorLists([cellErrors, await checkDateOrder(table, columns)]);
+
       await transaction.execute(LOCK_IMPORTS);
       if (definition.lockStatement) await transaction.execute(definition.lockStatement);
 
-      let errorList = cellErrors;
       for (const check of definition.checks) {
         errorList = mergeErrorLists([errorList, await runCheck(transaction, check, columns)]);
       }

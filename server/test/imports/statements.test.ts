@@ -75,6 +75,27 @@ describe('import statements', () => {
     expect(await selectConcepts()).toEqual(['Intereses', 'Other credit']);
   });
 
+  it('reads 05/03/2026 day first', async () => {
+    await importRows('statements', [{ ...LINE_ROW, fecha: '05/03/2026' }]);
+
+    expect(await selectLines()).toMatchObject([{ date: '2026-03-05' }]);
+  });
+
+  it('reads 5/3/2026 day first when another date rules out month first', async () => {
+    await importRows('statements', [
+      { ...LINE_ROW, fecha: '5/3/2026' },
+      { ...LINE_ROW, fecha: '25/3/2026' },
+    ]);
+
+    expect(await selectLines()).toMatchObject([{ date: '2026-03-05' }, { date: '2026-03-25' }]);
+  });
+
+  it('refuses 5/3/2026 when no date rules out month first', async () => {
+    const { stderr } = await importRows('statements', [{ ...LINE_ROW, fecha: '5/3/2026' }]);
+
+    expect(stderr).toContain('Row 2, column fecha: "5/3/2026" could be month first');
+  });
+
   it('refuses an unknown credit', async () => {
     const { stderr } = await importRows('statements', [{ ...LINE_ROW, numero_credito: 'Z' }]);
 

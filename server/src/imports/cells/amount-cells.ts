@@ -10,6 +10,12 @@ const ACCOUNTING_ZERO = '-';
 const AMBIGUOUS_AMOUNT = /^-?[1-9]\d{0,2}\.\d{3}$/;
 const DECIMAL_POINT_AMOUNT = /^(-?)(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+|(?=\.))(?:\.(\d{1,2})0*)?$/;
 const DECIMAL_COMMA_AMOUNT = /^(-?)(\d+|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d{1,2}))?$/;
+const SCIENTIFIC_AMOUNT = /^-?\d(?:\.(\d+))?e([-+]?\d+)$/i;
+
+/** A formula can leave fractions of a centavo. They round as the spreadsheet displays them. */
+function roundToCentavos(pesos: number): number {
+  return Math.sign(pesos) * Math.round(Number((Math.abs(pesos) * 100).toPrecision(15)));
+}
 
 function parsePesoText(cell: string): number {
   const bareText = normalizeText(cell).replace(CURRENCY_PREFIX, '$1').replace(CURRENCY_SUFFIX, '');
@@ -18,6 +24,14 @@ function parsePesoText(cell: string): number {
 
   if (AMBIGUOUS_AMOUNT.test(text)) {
     throw new CellError('is ambiguous; write it with 2 decimals, as in 1500.00');
+  }
+
+  const [, decimals = '', exponent] = SCIENTIFIC_AMOUNT.exec(text) ?? [];
+  if (exponent !== undefined) {
+    const hasCentavos = decimals.length - Number(exponent) >= 2;
+    if (!hasCentavos) throw new CellError('may have been rounded; write it with 2 decimals');
+
+    return roundToCentavos(Number(text));
   }
 
   const match = DECIMAL_POINT_AMOUNT.exec(text) ?? DECIMAL_COMMA_AMOUNT.exec(text);
@@ -29,10 +43,7 @@ function parsePesoText(cell: string): number {
 }
 
 function parsePesos(cell: Cell): number {
-  if (typeof cell === 'string') return parsePesoText(cell);
-
-  // A formula can leave fractions of a centavo. They round as the spreadsheet displays them.
-  return Math.sign(cell) * Math.round(Number((Math.abs(cell) * 100).toPrecision(15)));
+  return typeof cell === 'string' ? parsePesoText(cell) : roundToCentavos(cell);
 }
 
 function parseCentavos(cell: Cell): number {
