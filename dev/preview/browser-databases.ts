@@ -1,7 +1,6 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import type { DatabaseService } from '@/lib/device/services';
 import { createSqlConnection } from '@/lib/device/sql-connection';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createBrowserStore } from './browser-storage';
 import { addFullDiskFault, assertMatchingKey } from '../fakes/database-faults';

@@ -1,6 +1,5 @@
-import axios from 'axios';
-
 import type { DeviceServices } from '@/lib/device/services';
+import axios from 'axios';
 
 import { createBrowserDatabases } from './browser-databases';
 import { browserPhotoFiles, createBrowserStore } from './browser-storage';

@@ -1,11 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { spacing } from '@/constants/spacing';
 import type { FakeDevice } from '@/dev/fakes/device';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CoordinatesControl } from './CoordinatesControl';
 import { OptionControl } from './OptionControl';

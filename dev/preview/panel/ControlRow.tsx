@@ -1,7 +1,6 @@
+import { AppText } from '@/components/ui/AppText';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '@/components/ui/AppText';
 
 export function ControlRow({ label, children }: { label: string; children: ReactNode }) {
   return (

@@ -1,12 +1,11 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { useStore } from 'zustand';
-
 import { colors, tones } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 import type { FakeDevice } from '@/dev/fakes/device';
 import type { GeoPoint } from '@/lib/domain/distance';
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ControlRow } from './ControlRow';
 

@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
-
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { FakeDevice } from '@/dev/fakes/device';
+import { useStore } from 'zustand';
 
 import { ControlRow } from './ControlRow';
 import type { Control } from './controls';

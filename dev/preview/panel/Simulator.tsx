@@ -1,12 +1,11 @@
+import { colors, shadows } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import type { FakeDevice } from '@/dev/fakes/device';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
 import { useFonts } from 'expo-font';
 import { StyleSheet, View } from 'react-native';
-
-import { colors, shadows } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
-import type { FakeDevice } from '@/dev/fakes/device';
 
 import { ControlPanel } from './ControlPanel';
 

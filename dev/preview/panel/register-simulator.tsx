@@ -1,6 +1,5 @@
-import { registerRootComponent } from 'expo';
-
 import type { FakeDevice } from '@/dev/fakes/device';
+import { registerRootComponent } from 'expo';
 
 import { Simulator } from './Simulator';
 

@@ -1,0 +1,29 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { allowDismissal } from './dialog-dismissal';
+import { deleteModuleCache } from './files';
+import type { DocumentService } from './services';
+
+// In points. Only iOS reads `margins`; Android takes them from the document's @page rule.
+const LETTER_PAGE = {
+  width: 612,
+  height: 792,
+  margins: { top: 36, right: 36, bottom: 36, left: 36 },
+};
+
+export const documents: DocumentService = {
+  async sharePdf({ html, fileName }) {
+    // The receiving app can read a PDF after the share sheet closes, so the next share deletes it.
+    deleteModuleCache('Print');
+
+    const { uri } = await printToFileAsync({ html, ...LETTER_PAGE });
+    const file = new File(uri);
+    file.rename(fileName.replace(/[^\w.-]+/g, '-'));
+
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  printHtml: (html) => allowDismissal(printAsync({ html, ...LETTER_PAGE }), 'ERR_PRINT_INCOMPLETE'),
+};
