@@ -35,5 +35,6 @@ export type Tone = keyof typeof tones;
 
 export const shadows = {
   card: '0 1px 2px rgba(13, 13, 13, 0.06)',
+  pin: '0 2px 4px rgba(13, 13, 13, 0.28)',
   floating: '0 4px 16px rgba(13, 13, 13, 0.16)',
 } as const;
