@@ -1,0 +1,46 @@
+import type { SolutionProduct } from '@/lib/api/generated';
+
+/** The server's company settings. */
+export const COMPANY_ENVIRONMENT = {
+  COMPANY_NAME: 'Administradora de Cartera Anáhuac, S.A. de C.V.',
+  COMPANY_PHONE: '55 0000 0100',
+  COMPLAINTS_CONTACT: 'quejas@aldaba.example',
+};
+
+export const PAYMENT_PLAN: SolutionProduct = {
+  id: 'PLAN-12',
+  name: 'Ponte al corriente',
+  kind: 'payment_plan',
+  maxDiscountPct: 0,
+  minTermMonths: 3,
+  maxTermMonths: 12,
+  minPaymentCents: 50_000,
+  active: true,
+  clientName: null,
+};
+
+export const SOLUTION_PRODUCTS: SolutionProduct[] = [
+  PAYMENT_PLAN,
+  {
+    id: 'REES-36',
+    name: 'Reestructura a 36 meses',
+    kind: 'restructure',
+    maxDiscountPct: 0,
+    minTermMonths: 13,
+    maxTermMonths: 36,
+    minPaymentCents: 50_000,
+    active: true,
+    clientName: null,
+  },
+  {
+    id: 'QUITA-40',
+    name: 'Liquidación con 40% de quita',
+    kind: 'settlement_discount',
+    maxDiscountPct: 40,
+    minTermMonths: 1,
+    maxTermMonths: 12,
+    minPaymentCents: 0,
+    active: true,
+    clientName: 'Fondo Altiplano',
+  },
+];

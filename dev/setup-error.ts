@@ -1,0 +1,2 @@
+/** A missing prerequisite. Its message is one line that says what to do. */
+export class SetupError extends Error {}
