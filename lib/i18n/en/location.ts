@@ -1,3 +1,36 @@
 import type { es } from '../es';
 
-export const location: typeof es.location = {};
+export const location: typeof es.location = {
+  allow: 'Allow',
+  enable: 'Turn on',
+  access: {
+    undetermined: 'Allow Aldaba to use your location.',
+    denied: 'Aldaba has no permission to use your location.',
+    blocked: 'The location permission is blocked.',
+    approximate: 'Your location is approximate. Turn on precise location.',
+    services_disabled: 'Location is turned off on this phone.',
+  },
+  chip: { searching: 'Locating', located: 'GPS', accuracy: 'GPS ± %{accuracy}' },
+  weakSignal: 'The signal is weak. You can save now or wait for it to improve.',
+  searching: 'Looking for a GPS signal. It arrives faster outdoors.',
+  mocked: 'The phone is using a mock location. Turn it off to save.',
+  borrowerTitle: 'Locate borrower',
+  guaranteeTitle: 'Locate guarantee',
+  accuracy: 'Accuracy',
+  distanceToAddress: 'To address',
+  distanceToGuarantee: 'To guarantee',
+  coordinates: 'Coordinates',
+  reading: 'Reading',
+  readingNow: 'Now',
+  readingAge: '%{seconds} s ago',
+  lastCapture: 'Last located',
+  registeredPin: 'Registered location',
+  capturedPin: 'Last saved location',
+  noRegisteredPoint: 'There are no registered coordinates. Once saved, it will show on the map.',
+  save: 'Save location',
+  saved: 'Location saved',
+  missingGuarantee: {
+    title: 'Guarantee not available',
+    message: 'It is no longer part of this credit.',
+  },
+};
