@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useShowToast } from '@/components/ui/Toast';
 import { useSession } from '@/context/session';
 import { createQueryKey } from '@/lib/db/query-client';
 import { discardFailedItem } from '@/lib/db/queue';
@@ -11,6 +12,7 @@ import type { SyncStatus } from '@/lib/sync/sync-status';
 
 import { useToday } from './clock';
 import { useSaveMutation } from './save-mutation';
+import { useTranslation } from './translation';
 
 export function useSyncStatus<Value>(selectValue: (status: SyncStatus) => Value): Value {
   return useStore(useSession().syncEngine.status, selectValue);
@@ -39,8 +41,17 @@ export function useQueueQuery() {
 /** Sends one item now, or every unsynced item without `itemId`. Pending until the sync ends. */
 export function useRetryMutation(itemId?: string) {
   const { syncEngine } = useSession();
+  const { t } = useTranslation();
+  const showToast = useShowToast();
 
-  return useSaveMutation(() => syncEngine.retryItems(itemId));
+  return useSaveMutation(async () => {
+    await syncEngine.retryItems(itemId);
+
+    // Nothing else changes on the screen when the phone is offline.
+    if (!syncEngine.status.getState().isOnline) {
+      showToast('warning', t('sync.stillOffline'));
+    }
+  });
 }
 
 export function useDiscardItemMutation() {

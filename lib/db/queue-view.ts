@@ -18,7 +18,6 @@ export function listQueueEntries(database: Database, syncedSince: string) {
       .select({
         id: queueItems.id,
         kind: queueItems.kind,
-        visitId: queueItems.visitId,
         createdAt: queueItems.createdAt,
         syncState: queueItems.syncState,
         attemptCount: queueItems.attemptCount,

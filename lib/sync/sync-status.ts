@@ -6,6 +6,8 @@ import type { KeyValueStore } from '@/lib/device/services';
 export interface SyncStatus {
   isPaused: boolean;
   isOnline: boolean;
+  /** True from the first upload of a drain to its last. */
+  isUploading: boolean;
   /** The instant of the last successful upload, status pull or download. */
   lastSyncAt: string | null;
 }
@@ -20,6 +22,7 @@ export function createSyncStatusStore(preferences: KeyValueStore, userId: string
   const store: SyncStatusStore = createStore((set) => ({
     isPaused: true,
     isOnline: true,
+    isUploading: false,
     lastSyncAt: null,
     recordSync: () => {
       const lastSyncAt = new Date().toISOString();

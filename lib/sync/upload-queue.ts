@@ -31,7 +31,7 @@ async function sendUpload(
   }
 }
 
-/** React Native reports a missing file as a network error, which would be retried in vain. */
+/** No retry can send a missing file, so its item fails at once and can be discarded. */
 async function detectMissingFile(
   { photoFiles }: SyncContext,
   upload: Upload,
@@ -80,10 +80,12 @@ export async function drainQueue(context: SyncContext): Promise<void> {
     let item = await claimNextItem(database);
 
     while (item && !status.getState().isPaused) {
+      status.setState({ isUploading: true });
       await uploadItem(context, item);
       item = await claimNextItem(database);
     }
   } finally {
+    status.setState({ isUploading: false });
     await releaseUploadingItems(database);
   }
 }

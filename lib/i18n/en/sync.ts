@@ -5,6 +5,7 @@ export const sync: typeof es.sync = {
   lastSync: 'Last sync: %{dateTime}',
   neverSynced: 'Not synced yet',
   sendNow: 'Sync now',
+  stillOffline: 'Still no connection. Everything will sync when the signal returns.',
   retryAll: 'Retry all',
   retryItem: 'Retry: %{name}',
   failedBanner: {
@@ -69,7 +70,6 @@ export const sync: typeof es.sync = {
     actionForItem: 'Discard: %{name}',
     title: 'Discard this item?',
     confirm: 'Discard item',
-    done: 'Item discarded',
     message: {
       procedure:
         'The procedure for %{borrowerName} and its photos will be deleted from this phone without reaching the system. This cannot be undone.',

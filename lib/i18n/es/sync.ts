@@ -3,6 +3,7 @@ export const sync = {
   lastSync: 'Última sincronización: %{dateTime}',
   neverSynced: 'Aún sin sincronizar',
   sendNow: 'Enviar ahora',
+  stillOffline: 'Sigues sin conexión. Todo se enviará al volver la señal.',
   retryAll: 'Reintentar todo',
   retryItem: 'Reintentar: %{name}',
   failedBanner: {
@@ -66,7 +67,6 @@ export const sync = {
     actionForItem: 'Descartar: %{name}',
     title: '¿Descartar este envío?',
     confirm: 'Descartar envío',
-    done: 'Envío descartado',
     message: {
       procedure:
         'La gestión de %{borrowerName} y sus fotos se borrarán de este teléfono sin llegar al sistema. No se puede deshacer.',
