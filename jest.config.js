@@ -15,6 +15,7 @@ function defineProject({ displayName, platform, testMatch }) {
     displayName,
     preset: `jest-expo/${platform}`,
     testMatch,
+    setupFiles: ['<rootDir>/test/native-mocks.ts'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.dev/'],

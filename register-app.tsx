@@ -2,18 +2,24 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 
 import { AppProviders } from '@/components/AppProviders';
+import { createAuthStore, type AuthStore } from '@/lib/auth/auth-store';
 import type { DeviceServices } from '@/lib/device/services';
 
 const routeContext = require.context('./app');
 
-export function registerApp(services: DeviceServices): void {
+/** Returns the auth store, which the background task shares with the screens. */
+export function registerApp(services: DeviceServices): AuthStore {
+  const authStore = createAuthStore(services);
+
   function App() {
     return (
-      <AppProviders services={services}>
+      <AppProviders services={services} authStore={authStore}>
         <ExpoRoot context={routeContext} />
       </AppProviders>
     );
   }
 
   registerRootComponent(App);
+
+  return authStore;
 }

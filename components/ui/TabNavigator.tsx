@@ -1,4 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,15 +21,27 @@ interface TabDefinition {
   focusedIcon: IconName;
 }
 
+interface TabNavigatorProps {
+  tabs: TabDefinition[];
+  /** Shown above the tab bar on every tab. */
+  banner: ReactNode;
+}
+
 function getTabColor(isFocused: boolean): string {
   return isFocused ? colors.text : colors.textSecondary;
 }
 
-export function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
+export function TabNavigator({ tabs, banner }: TabNavigatorProps) {
   const insets = useSafeAreaInsets();
 
   return (
     <Tabs
+      tabBar={(tabBarProps) => (
+        <>
+          {banner}
+          <BottomTabBar {...tabBarProps} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -1,3 +1,56 @@
 import type { es } from '../es';
 
-export const profile: typeof es.profile = {};
+export const profile: typeof es.profile = {
+  roles: { collector: 'Field collector', supervisor: 'Field supervisor' },
+  supervisedBy: 'Supervisor: %{name}',
+  showIdentification: 'Show identification',
+  security: 'Security',
+  version: 'Aldaba %{version}',
+  biometrics: {
+    title: 'Biometric unlock',
+    available: 'After 5 minutes away from the app',
+    unavailable: 'Set up a fingerprint or face on the phone',
+  },
+  password: {
+    title: 'Change password',
+    subtitle: 'Needs a connection',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    confirmation: 'Repeat the new password',
+    hint: 'Use at least %{min} characters. You will be signed out on any other phone.',
+    submit: 'Save password',
+    saved: 'Password updated',
+    errors: {
+      required: 'Enter your current password.',
+      invalid_length: 'Use %{min} to %{max} characters.',
+      unchanged: 'Choose one that differs from the current one.',
+      mismatch: 'The passwords do not match.',
+    },
+  },
+  signOut: {
+    title: 'Sign out',
+    subtitle: 'Erases your data from this phone',
+    unsynced: { one: 'You have 1 unsynced item', other: 'You have %{count} unsynced items' },
+    confirmTitle: 'Sign out?',
+    confirmMessage:
+      'Your routes and photos will be erased from this phone. You will need signal to sign in again.',
+    lossTitle: 'You have unsynced work',
+    lossMessage: 'If you sign out now, this will be erased and cannot be recovered.',
+    confirmLoss: 'Erase and sign out',
+    procedureCount: { one: '1 procedure', other: '%{count} procedures' },
+    photoCount: { one: '1 photo', other: '%{count} photos' },
+    locationCount: { one: '1 location', other: '%{count} locations' },
+    draftCount: { one: '1 draft', other: '%{count} drafts' },
+  },
+  identification: {
+    title: 'Identification',
+    subtitle: 'Show it when you arrive',
+    heading: 'Collections staff',
+    supervisor: 'Supervisor',
+    companyPhone: 'Verify this visit at',
+    complaints: 'Complaints and questions',
+    contactHours: 'Visiting hours',
+    hoursRange: '%{start} to %{end}',
+    paymentNotice: 'Payments go directly to the creditor, never to the person who visits you.',
+  },
+};

@@ -5,6 +5,7 @@ import { common } from './common';
 import { credit } from './credit';
 import { location } from './location';
 import { map } from './map';
+import { navigation } from './navigation';
 import { offer } from './offer';
 import { photos } from './photos';
 import { procedure } from './procedure';
@@ -22,6 +23,7 @@ export const es = {
   credit,
   location,
   map,
+  navigation,
   offer,
   photos,
   procedure,

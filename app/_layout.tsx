@@ -1,0 +1,55 @@
+import { ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { RootStack } from '@/components/RootStack';
+import { SessionProviders } from '@/components/SessionProviders';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { navigationTheme } from '@/constants/navigation-theme';
+import { useServices } from '@/context/services';
+import { useAuthState } from '@/hooks/auth';
+import { useAreFontsReady } from '@/hooks/fonts';
+import { logError } from '@/lib/device/error-log';
+
+SplashScreen.preventAutoHideAsync().catch(logError);
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <Screen>
+      <StatusBar style="dark" />
+      <ErrorState onRetry={() => void retry()} />
+    </Screen>
+  );
+}
+
+export default function RootLayout() {
+  const { system } = useServices();
+  const session = useAuthState((state) => state.session);
+  const isStarting = useAuthState((state) => state.status === 'starting');
+  const isReady = useAreFontsReady() && !isStarting;
+
+  useEffect(() => {
+    system.enablePrivacyScreen().catch(logError);
+  }, [system]);
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="dark" />
+      <SessionProviders key={session?.user.id} session={session}>
+        <RootStack role={session?.user.role ?? null} />
+      </SessionProviders>
+    </ThemeProvider>
+  );
+}
