@@ -15,7 +15,7 @@ async function startServer(): Promise<void> {
     throw new StartupError(`Cannot listen on PORT ${config.PORT}. ${String(error)}`);
   });
 
-  new Logger('Http').log('Server listening', { url: await app.getUrl() });
+  new Logger('Http').log('Server listening', { address: app.getHttpServer().address() });
 }
 
 try {
