@@ -7,7 +7,7 @@ import { fonts } from '@/constants/typography';
 import { useTranslation } from '@/hooks/translation';
 
 import { AppText } from './AppText';
-import { DatePickerSheet } from './DatePickerSheet';
+import { DatePickerSheet, type DateRange } from './DatePickerSheet';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -17,8 +17,7 @@ interface DateFieldProps {
   /** Shown above the calendar, such as the accepted range. */
   hint?: string;
   value: string | null;
-  /** The date that the calendar opens on while `value` is null. */
-  initialDate: string;
+  suggestedRange: DateRange;
   isInvalid?: boolean;
   onChange: (date: string) => void;
 }
@@ -27,7 +26,7 @@ export function DateField({
   label,
   hint,
   value,
-  initialDate,
+  suggestedRange,
   isInvalid,
   onChange,
 }: DateFieldProps) {
@@ -65,7 +64,8 @@ export function DateField({
         <DatePickerSheet
           title={label}
           subtitle={hint}
-          value={value ?? initialDate}
+          value={value}
+          suggestedRange={suggestedRange}
           onSelect={handleSelect}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,11 +1,15 @@
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
 
+import { paperTheme } from '@/constants/paper-theme';
 import { SCREEN_GUTTER } from '@/constants/spacing';
+import { typography } from '@/constants/typography';
 import { useTranslation } from '@/hooks/translation';
 import { CALENDAR_DATE_FORMAT } from '@/lib/domain/dates';
 
+import { CalendarDayOverlay } from './CalendarDayOverlay';
 import { Sheet } from './Sheet';
 
 registerTranslation('es', es);
@@ -14,11 +18,28 @@ registerTranslation('en', en);
 // The month header, the weekday names and six weeks.
 const CALENDAR_HEIGHT = 410;
 
+// The library sets its days in `bodySmall` and its month in `titleSmall`.
+const CALENDAR_THEME = {
+  ...paperTheme,
+  fonts: {
+    ...paperTheme.fonts,
+    bodySmall: paperTheme.fonts.bodyLarge,
+    titleSmall: { ...paperTheme.fonts.titleSmall, ...typography.item },
+  },
+};
+
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
 interface DatePickerSheetProps {
   title: string;
   subtitle?: string;
-  /** The selected calendar date. The calendar opens on its month. */
-  value: string;
+  /** The selected calendar date. The calendar opens on its month, or on the current month. */
+  value: string | null;
+  /** These dates get a dot. The others can still be selected. */
+  suggestedRange?: DateRange;
   maxDate?: string;
   onSelect: (date: string) => void;
   onClose: () => void;
@@ -29,10 +50,19 @@ function convertToDeviceDate(date: string): Date {
   return moment(date, CALENDAR_DATE_FORMAT).toDate();
 }
 
+function convertToCalendarDate(deviceDate: Date | undefined): string {
+  return moment(deviceDate).format(CALENDAR_DATE_FORMAT);
+}
+
+function isInRange(date: string, range: DateRange | undefined): boolean {
+  return range !== undefined && date >= range.startDate && date <= range.endDate;
+}
+
 export function DatePickerSheet({
   title,
   subtitle,
   value,
+  suggestedRange,
   maxDate,
   onSelect,
   onClose,
@@ -42,13 +72,27 @@ export function DatePickerSheet({
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={language}
-          date={convertToDeviceDate(value)}
-          validRange={maxDate === undefined ? undefined : { endDate: convertToDeviceDate(maxDate) }}
-          onChange={({ date }) => onSelect(moment(date).format(CALENDAR_DATE_FORMAT))}
-        />
+        <ThemeProvider theme={CALENDAR_THEME}>
+          <Calendar
+            mode="single"
+            locale={language}
+            date={value === null ? undefined : convertToDeviceDate(value)}
+            validRange={
+              maxDate === undefined ? undefined : { endDate: convertToDeviceDate(maxDate) }
+            }
+            onChange={({ date }) => onSelect(convertToCalendarDate(date))}
+            dayContent={({ date, selected, disabled }) =>
+              !disabled && (
+                <CalendarDayOverlay
+                  date={convertToCalendarDate(date)}
+                  isSelected={selected}
+                  isSuggested={isInRange(convertToCalendarDate(date), suggestedRange)}
+                  onSelect={onSelect}
+                />
+              )
+            }
+          />
+        </ThemeProvider>
       </View>
     </Sheet>
   );

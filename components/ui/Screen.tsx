@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { SCREEN_GUTTER, spacing } from '@/constants/spacing';
+
+// A footer with one button, plus the part of a field and its error that lies below the caret.
+const CARET_CLEARANCE = 130;
 
 /**
  * The frame of every screen: a header, scrolling content and an optional footer. It ends at the top
@@ -20,9 +27,18 @@ export function Screen({ children }: { children: ReactNode }) {
   );
 }
 
-export function ScreenContent({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps) {
+/** Keeps the caret in view. Under a taller footer, pass a larger `bottomOffset`. */
+export function ScreenContent({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_CLEARANCE}
+      // Cancels the library's bottom inset, because `Screen` already ends above the keyboard.
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[screenContentStyle, contentContainerStyle]}
       {...scrollViewProps}

@@ -26,11 +26,6 @@ export const location: typeof es.location = {
   lastCapture: 'Last located',
   registeredPin: 'Registered location',
   capturedPin: 'Last saved location',
-  noRegisteredPoint: 'There are no registered coordinates. Once saved, it will show on the map.',
   save: 'Save location',
   saved: 'Location saved',
-  missingGuarantee: {
-    title: 'Guarantee not available',
-    message: 'It is no longer part of this credit.',
-  },
 };

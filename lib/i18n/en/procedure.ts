@@ -8,7 +8,7 @@ export const procedure: typeof es.procedure = {
   promiseWindow: 'Between %{firstDate} and %{lastDate}',
   contactPerson: 'Contact person',
   notes: 'Notes',
-  notesRequired: 'Required, at least %{minimum} characters',
+  notesRequired: 'Notes (required)',
   save: 'Save procedure',
   saved: 'Procedure saved',
   savedWithoutGps: 'Procedure saved with no GPS',
@@ -45,6 +45,10 @@ export const procedure: typeof es.procedure = {
   },
   unavailable: {
     missing: { title: 'Visit not available', message: 'It is not in any route on this phone.' },
+    missing_guarantee: {
+      title: 'Guarantee not available',
+      message: 'It is no longer part of this credit.',
+    },
     closed: {
       title: 'The route is closed',
       message: 'You can view the credit, but you can no longer record anything for this visit.',

@@ -24,11 +24,6 @@ export const location = {
   lastCapture: 'Última ubicación',
   registeredPin: 'Ubicación registrada',
   capturedPin: 'Última ubicación guardada',
-  noRegisteredPoint: 'No hay coordenadas registradas. Al guardar aparecerá en el mapa.',
   save: 'Guardar ubicación',
   saved: 'Ubicación guardada',
-  missingGuarantee: {
-    title: 'Garantía no disponible',
-    message: 'Ya no forma parte de este crédito.',
-  },
 };

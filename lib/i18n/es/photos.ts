@@ -1,1 +1,30 @@
-export const photos = {};
+export const photos = {
+  title: 'Fotos',
+  count: '%{photoCount} de %{maximum}',
+  tag: 'Tipo de foto',
+  take: 'Tomar',
+  takePhoto: 'Tomar foto',
+  takePhotos: 'Tomar fotos',
+  viewAll: 'Ver todas',
+  openNumbered: 'Ver foto %{number}: %{tag}',
+  delete: 'Eliminar foto',
+  deleteNumbered: 'Eliminar foto %{number}',
+  cameraDenied: 'Aldaba no tiene permiso para usar la cámara.',
+  limitReached: 'Ya tienes %{maximum} fotos. Elimina una para tomar otra.',
+  recovered: 'Recuperamos tu última foto',
+  empty: {
+    title: 'Aún no hay fotos',
+    message: 'Elige abajo qué vas a fotografiar y toma la primera.',
+  },
+  deleteSheet: {
+    title: '¿Eliminar la foto?',
+    message: 'Todavía no se envía, así que no podrás recuperarla.',
+    confirm: 'Eliminar',
+  },
+  viewer: {
+    title: 'Foto',
+    offline: { title: 'Sin conexión', message: 'Esta foto se cargará cuando tengas señal.' },
+    failed: { title: 'No se pudo cargar la foto', message: 'Revisa tu señal e intenta de nuevo.' },
+    missing: { title: 'Foto no disponible', message: 'Ya no está en este teléfono.' },
+  },
+};

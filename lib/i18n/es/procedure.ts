@@ -6,7 +6,7 @@ export const procedure = {
   promiseWindow: 'Entre el %{firstDate} y el %{lastDate}',
   contactPerson: 'Atendió',
   notes: 'Observaciones',
-  notesRequired: 'Obligatorias, mínimo %{minimum} caracteres',
+  notesRequired: 'Observaciones (obligatorias)',
   save: 'Guardar gestión',
   saved: 'Gestión guardada',
   savedWithoutGps: 'Gestión guardada sin GPS',
@@ -45,6 +45,10 @@ export const procedure = {
     missing: {
       title: 'Visita no disponible',
       message: 'No está en ninguna ruta de este teléfono.',
+    },
+    missing_guarantee: {
+      title: 'Garantía no disponible',
+      message: 'Ya no forma parte de este crédito.',
     },
     closed: {
       title: 'La ruta ya cerró',

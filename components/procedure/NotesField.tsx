@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/spacing';
+import { useTranslation } from '@/hooks/translation';
+import { areNotesRequired, MAX_NOTES_LENGTH, MIN_NOTES_LENGTH } from '@/lib/domain/procedure-form';
+
+import type { FieldGroupProps } from './field-props';
+
+export function NotesField({ form, errors, onChange }: FieldGroupProps) {
+  const { t } = useTranslation();
+  const errorMessages = {
+    too_short: t('procedure.errors.notesTooShort', { minimum: MIN_NOTES_LENGTH }),
+    too_long: t('procedure.errors.tooLong', { maximum: MAX_NOTES_LENGTH }),
+  };
+
+  return (
+    <TextField
+      label={t(areNotesRequired(form.outcome) ? 'procedure.notesRequired' : 'procedure.notes')}
+      value={form.notes}
+      multiline
+      maxLength={MAX_NOTES_LENGTH}
+      error={errors.notes && errorMessages[errors.notes]}
+      onChangeText={(notes) => onChange({ notes })}
+      contentStyle={styles.input}
+      trailing={
+        <AppText variant="caption" style={styles.counter}>
+          {form.notes.length}/{MAX_NOTES_LENGTH}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 96, paddingBottom: spacing.xl },
+  counter: { position: 'absolute', right: 14, bottom: 6, pointerEvents: 'none' },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { OUTCOME_STYLES } from '@/components/outcome-styles';
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, tones } from '@/constants/colors';
+import { radius, spacing } from '@/constants/spacing';
+import { useTranslation } from '@/hooks/translation';
+import type { ProcedureOutcome } from '@/lib/api/generated';
+import { zProcedureOutcome } from '@/lib/api/generated/zod.gen';
+
+// Above this scale "incorrecto" no longer fits in a third of a narrow screen.
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+
+interface OutcomePickerProps {
+  value: ProcedureOutcome | null;
+  isInvalid: boolean;
+  onChange: (outcome: ProcedureOutcome) => void;
+}
+
+export function OutcomePicker({ value, isInvalid, onChange }: OutcomePickerProps) {
+  const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+
+  return (
+    <Section title={t('procedure.outcome')}>
+      <View>
+        <View role="radiogroup" aria-label={t('procedure.outcome')} style={styles.grid}>
+          {zProcedureOutcome.options.map((outcome) => {
+            const { icon, tone } = OUTCOME_STYLES[outcome];
+            const isSelected = outcome === value;
+
+            return (
+              <Touchable
+                key={outcome}
+                role="radio"
+                aria-label={t(`terms.outcome.${outcome}`)}
+                aria-checked={isSelected}
+                onPress={() => onChange(outcome)}
+                style={[
+                  styles.option,
+                  hasLargeText && styles.wide,
+                  isInvalid && styles.invalid,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <Icon name={icon} color={isSelected ? colors.onPrimary : tones[tone].foreground} />
+                <AppText
+                  variant="control"
+                  color={isSelected ? colors.onPrimary : colors.text}
+                  style={styles.label}
+                >
+                  {t(`terms.outcome.${outcome}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+        <FieldError message={isInvalid ? t('procedure.errors.outcome') : undefined} />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 76,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  wide: { flexBasis: '45%' },
+  invalid: { borderColor: tones.danger.foreground },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  label: { textAlign: 'center' },
+});

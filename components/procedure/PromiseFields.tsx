@@ -1,0 +1,106 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DateField } from '@/components/ui/DateField';
+import { FieldError } from '@/components/ui/FieldError';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/spacing';
+import { useToday } from '@/hooks/clock';
+import { useTranslation } from '@/hooks/translation';
+import { addDays } from '@/lib/domain/dates';
+import { formatMoney, parseAmount } from '@/lib/domain/money';
+import { MAX_PROMISE_DAYS, MIN_PROMISE_DAYS } from '@/lib/domain/procedure-form';
+import { getAmountErrorMessage } from '@/lib/i18n/amount-error-message';
+
+import type { FieldGroupProps } from './field-props';
+
+// The width in which both fields fit on one row with the largest amount, at the default font size.
+const MIN_ROW_WINDOW_WIDTH = 360;
+
+export function PromiseFields({
+  form,
+  errors,
+  onChange,
+  balanceCents,
+}: FieldGroupProps & { balanceCents: number }) {
+  const { t, formatDate } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const today = useToday();
+
+  const startDate = addDays(today, MIN_PROMISE_DAYS);
+  const endDate = addDays(today, MAX_PROMISE_DAYS);
+  const windowTexts = {
+    firstDate: formatDate(startDate, 'dayMonth'),
+    lastDate: formatDate(endDate, 'dayMonth'),
+  };
+
+  const amountError =
+    errors.promiseAmount === 'exceeds_balance'
+      ? t('procedure.errors.exceedsBalance', { balance: formatMoney(balanceCents) })
+      : errors.promiseAmount && getAmountErrorMessage(errors.promiseAmount, t);
+  const dateError =
+    errors.promiseDate && t(`procedure.errors.promiseDate.${errors.promiseDate}`, windowTexts);
+
+  /** Shows the user how the typed amount was read. */
+  function formatAmount() {
+    const { cents } = parseAmount(form.promiseAmount);
+
+    if (cents !== null && formatMoney(cents) !== form.promiseAmount) {
+      onChange({ promiseAmount: formatMoney(cents) });
+    }
+  }
+
+  const amountField = (
+    <TextField
+      label={t('procedure.promiseAmount')}
+      value={form.promiseAmount}
+      placeholder={formatMoney(0)}
+      inputMode="decimal"
+      enterKeyHint="done"
+      isInvalid={amountError !== undefined}
+      onChangeText={(promiseAmount) => onChange({ promiseAmount })}
+      onBlur={formatAmount}
+    />
+  );
+  const dateField = (
+    <DateField
+      label={t('procedure.promiseDate')}
+      hint={t('procedure.promiseWindow', windowTexts)}
+      value={form.promiseDate}
+      suggestedRange={{ startDate, endDate }}
+      isInvalid={dateError !== undefined}
+      onChange={(promiseDate) => onChange({ promiseDate })}
+    />
+  );
+
+  if (width / fontScale < MIN_ROW_WINDOW_WIDTH) {
+    return (
+      <View style={styles.column}>
+        <View>
+          {amountField}
+          <FieldError message={amountError} />
+        </View>
+        <View>
+          {dateField}
+          <FieldError message={dateError} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.cell}>{amountField}</View>
+        <View style={styles.cell}>{dateField}</View>
+      </View>
+      <FieldError message={amountError} />
+      <FieldError message={dateError} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});
