@@ -60,6 +60,16 @@ export function GuaranteePin({ kind }: { kind: GuaranteeKind }) {
   return <SquarePin icon={GUARANTEE_ICONS[kind]} color={PIN_COLORS.guarantee} />;
 }
 
+/** A guarantee is often at the borrower's address. The stem lifts its pin above the visit's. */
+export function RaisedGuaranteePin({ kind }: { kind: GuaranteeKind }) {
+  return (
+    <View style={styles.raised}>
+      <View style={styles.stem} />
+      <GuaranteePin kind={kind} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // Android clips a marker to its view, so the shadow needs padding.
   shadowArea: { padding: spacing.sm },
@@ -77,4 +87,14 @@ const styles = StyleSheet.create({
   large: { minWidth: 42, height: 42 },
   square: { borderRadius: radius.tile },
   number: { fontFamily: fonts.bold },
+  // A marker is centred on its point, so the stem ends at half of this height.
+  raised: { height: 108, alignItems: 'center' },
+  stem: {
+    position: 'absolute',
+    top: spacing.xl,
+    bottom: '50%',
+    width: 3,
+    borderRadius: 2,
+    backgroundColor: PIN_COLORS.guarantee,
+  },
 });

@@ -162,7 +162,8 @@ CREATE TABLE `routes` (
 	`collectorId` text NOT NULL,
 	`date` text NOT NULL,
 	`downloadedAt` text,
-	`closesAt` text NOT NULL
+	`closesAt` text NOT NULL,
+	`visitSort` text DEFAULT '{"kind":"assigned"}' NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `routes_collector_date_unique` ON `routes` (`collectorId`,`date`);--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { VisitStatus } from '@/lib/api/generated';
+import type { VisitSort } from '@/lib/domain/visit-sort';
 
 import { credits } from './portfolio';
 
@@ -12,6 +13,8 @@ export const routes = sqliteTable(
     date: text().notNull(),
     downloadedAt: text(),
     closesAt: text().notNull(),
+    /** The order that the collector chose. It stays on the phone, and a download keeps it. */
+    visitSort: text({ mode: 'json' }).$type<VisitSort>().notNull().default({ kind: 'assigned' }),
   },
   (table) => [uniqueIndex('routes_collector_date_unique').on(table.collectorId, table.date)],
 );

@@ -1,0 +1,31 @@
+import { CollectorMap } from '@/components/map/CollectorMap';
+import { DayHeader } from '@/components/route/DayHeader';
+import { NoRouteState } from '@/components/route/NoRouteState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen, ScreenContent } from '@/components/ui/Screen';
+import { useToday } from '@/hooks/clock';
+import { useRouteQuery } from '@/hooks/routes';
+import { useTranslation } from '@/hooks/translation';
+
+export default function MapScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const routeQuery = useRouteQuery(today);
+
+  if (routeQuery.data) {
+    return <CollectorMap view={routeQuery.data} />;
+  }
+
+  return (
+    <Screen>
+      <DayHeader title={t('map.title')} date={today} />
+      <QueryContent query={routeQuery}>
+        {() => (
+          <ScreenContent>
+            <NoRouteState key={today} date={today} />
+          </ScreenContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { CollectorCreditDetail } from '@/components/credit/CollectorCreditDetail';
+import { CreditTabs } from '@/components/credit/CreditTabs';
+import { VisitNotFoundState } from '@/components/credit/VisitNotFoundState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useSession } from '@/context/session';
+import { useCreditDetailQuery } from '@/hooks/credits';
+import { useTranslation } from '@/hooks/translation';
+import type { CreditDetail } from '@/lib/db/credits';
+
+function CreditDetailContent({ detail }: { detail: CreditDetail | null }) {
+  const { user } = useSession();
+
+  if (!detail) {
+    return <VisitNotFoundState />;
+  }
+
+  if (user.role === 'collector') {
+    return <CollectorCreditDetail detail={detail} />;
+  }
+
+  return (
+    <>
+      <CreditTabs detail={detail} />
+      <SafeAreaView edges={['bottom']} />
+    </>
+  );
+}
+
+export default function CreditDetailScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const detailQuery = useCreditDetailQuery(id);
+  const { borrower, credit } = detailQuery.data ?? {};
+
+  return (
+    <Screen>
+      <StackHeader
+        title={borrower?.fullName ?? t('credit.title')}
+        subtitle={
+          credit && t('credit.subtitle', { creditId: credit.id, clientName: credit.clientName })
+        }
+      />
+      <QueryContent query={detailQuery}>
+        {(detail) => <CreditDetailContent detail={detail} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { FlatList } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { screenContentStyle } from '@/components/ui/Screen';
+import { usePromiseFollowUp } from '@/hooks/promise-follow-up';
+import { useTranslation } from '@/hooks/translation';
+import type { CreditDetail } from '@/lib/db/credits';
+
+import { ProcedureCard } from './ProcedureCard';
+
+export function HistoryTab({ detail }: { detail: CreditDetail }) {
+  const { t } = useTranslation();
+  const followUp = usePromiseFollowUp(detail);
+
+  return (
+    <FlatList
+      data={detail.procedures}
+      renderItem={({ item }) => (
+        <ProcedureCard
+          procedure={item}
+          isOfCurrentVisit={item.visitId === detail.visit.id}
+          followUp={followUp?.procedureId === item.id ? followUp : null}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="time-outline"
+          title={t('credit.history.empty.title')}
+          message={t('credit.history.empty.message')}
+        />
+      }
+      contentContainerStyle={screenContentStyle}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenContent } from '@/components/ui/Screen';
+import { SCREEN_GUTTER, spacing } from '@/constants/spacing';
+import { useServices } from '@/context/services';
+import { useTranslation } from '@/hooks/translation';
+import type { RouteView } from '@/lib/db/route-view';
+import type { LocationFix, MapHandle } from '@/lib/device/services';
+import type { GeoPoint } from '@/lib/domain/distance';
+
+import { MapLegend } from './MapLegend';
+import { NextVisitCard } from './NextVisitCard';
+import { useRouteMarkers } from './route-markers';
+
+interface RouteMapProps {
+  view: RouteView;
+  userFix?: LocationFix | null;
+  /** The origin of the distance to the next visit. */
+  position?: GeoPoint | null;
+  /** The height of the status bar when the map is drawn behind it. */
+  topInset?: number;
+  banner?: ReactNode;
+}
+
+export function RouteMap({ view, userFix, position = null, topInset = 0, banner }: RouteMapProps) {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const markers = useRouteMarkers(view);
+  const mapRef = useRef<MapHandle>(null);
+  const [topHeight, setTopHeight] = useState(0);
+  const [bottomHeight, setBottomHeight] = useState(0);
+
+  const routePoints = markers.map(({ point }) => point);
+  const paddingTop = topInset + spacing.md;
+  const nextVisitCard = <NextVisitCard view={view} position={position} />;
+
+  if (!MapView) {
+    return (
+      <ScreenContent contentContainerStyle={{ paddingTop }}>
+        <EmptyState
+          icon="map-outline"
+          title={t('map.unavailable.title')}
+          message={t('map.unavailable.message')}
+        />
+        {nextVisitCard}
+      </ScreenContent>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        ref={mapRef}
+        markers={markers}
+        initialPoints={routePoints}
+        userFix={userFix}
+        insets={{ top: topHeight, bottom: bottomHeight }}
+      />
+      <View
+        style={[styles.overlay, styles.top, { paddingTop }]}
+        onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
+      >
+        <MapLegend view={view} />
+        {banner}
+      </View>
+      <View style={[styles.buttons, { top: topHeight + spacing.md }]}>
+        <IconButton
+          icon="scan-outline"
+          label={t('map.fitRoute')}
+          onPress={() => mapRef.current?.fitToPoints(routePoints)}
+        />
+        {userFix && (
+          <IconButton
+            icon="locate"
+            label={t('map.recenter')}
+            onPress={() => mapRef.current?.fitToPoints([userFix])}
+          />
+        )}
+      </View>
+      <View
+        style={[styles.overlay, styles.bottom]}
+        onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
+      >
+        {nextVisitCard}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: SCREEN_GUTTER,
+    right: SCREEN_GUTTER,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  top: { top: 0 },
+  bottom: { bottom: 0, paddingBottom: spacing.md },
+  buttons: { position: 'absolute', right: SCREEN_GUTTER, gap: spacing.sm },
+});

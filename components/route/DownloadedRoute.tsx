@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsRouteClosed } from '@/hooks/clock';
+import { useLastPosition } from '@/hooks/last-position';
+import { useLiveLocation } from '@/hooks/live-location';
+import { useRouteRefresh } from '@/hooks/route-refresh';
+import { useTranslation } from '@/hooks/translation';
+import type { RouteView } from '@/lib/db/route-view';
+
+import { AssignmentNotice } from './AssignmentNotice';
+import { EarlierDraftBanners } from './EarlierDraftBanners';
+import { RouteSummaryCard } from './RouteSummaryCard';
+import { SortNotice } from './SortNotice';
+import { SortSheet } from './SortSheet';
+import { SyncFirstSheet } from './SyncFirstSheet';
+import { VisitList } from './VisitList';
+
+export function DownloadedRoute({ view }: { view: RouteView }) {
+  const { t } = useTranslation();
+  const { date, visitSort } = view.route;
+  const isClosed = useIsRouteClosed(view.route);
+  const location = useLiveLocation({ shouldPrompt: false });
+  const position = useLastPosition(location);
+  const { refreshRoute, isRefreshing, isBlocked, cancelRefresh } = useRouteRefresh(date);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+
+  const header = (
+    <>
+      <RouteSummaryCard view={view} isDownloading={isRefreshing} onDownload={refreshRoute} />
+      {isClosed && <Banner tone="warning" icon="lock-closed" message={t('route.closed')} />}
+      <FailedItemsBanner />
+      <AssignmentNotice view={view} />
+      <EarlierDraftBanners />
+    </>
+  );
+
+  const sortButton = (
+    <IconButton
+      icon="swap-vertical"
+      variant={visitSort.kind === 'assigned' ? 'outlined' : 'filled'}
+      label={t('route.sort.title')}
+      onPress={() => setIsSortSheetOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      <VisitList
+        view={view}
+        position={position}
+        header={header}
+        sortButton={sortButton}
+        sortNotice={<SortNotice sort={visitSort} />}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshRoute}
+      />
+      {isSortSheetOpen && (
+        <SortSheet view={view} location={location} onClose={() => setIsSortSheetOpen(false)} />
+      )}
+      {isBlocked && (
+        <SyncFirstSheet
+          isDownloading={isRefreshing}
+          onDownload={refreshRoute}
+          onClose={cancelRefresh}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { LocationAccessBanner } from '@/components/location/LocationAccessBanner';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Sheet } from '@/components/ui/Sheet';
+import { IconTile } from '@/components/ui/Tile';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors } from '@/constants/colors';
+import type { LiveLocation } from '@/hooks/live-location';
+import { useTranslation } from '@/hooks/translation';
+import { useSaveVisitSortMutation } from '@/hooks/visit-sort';
+import type { RouteView } from '@/lib/db/route-view';
+import { createShortestPathSort, type VisitSort } from '@/lib/domain/visit-sort';
+
+const SORT_OPTIONS: { kind: VisitSort['kind']; icon: IconName }[] = [
+  { kind: 'assigned', icon: 'list' },
+  { kind: 'shortest_path', icon: 'navigate' },
+  { kind: 'most_overdue', icon: 'time' },
+  { kind: 'largest_balance', icon: 'cash' },
+];
+
+interface SortSheetProps {
+  view: RouteView;
+  location: LiveLocation;
+  onClose: () => void;
+}
+
+export function SortSheet({ view: { route, visits }, location, onClose }: SortSheetProps) {
+  const { t } = useTranslation();
+  const { mutate: saveSort } = useSaveVisitSortMutation(route.id);
+  const origin = location.fix;
+  const missingOriginText = t(
+    location.isUnavailable ? 'route.sort.needsLocation' : 'route.sort.locating',
+  );
+
+  function selectSort(kind: VisitSort['kind']): void {
+    if (kind !== 'shortest_path') {
+      saveSort({ kind }, { onSuccess: onClose });
+    } else if (origin) {
+      saveSort(createShortestPathSort(origin, visits), { onSuccess: onClose });
+    }
+  }
+
+  return (
+    <Sheet title={t('route.sort.title')} subtitle={t('route.sort.subtitle')} onClose={onClose}>
+      <RowGroup role="radiogroup" aria-label={t('route.sort.title')}>
+        {SORT_OPTIONS.map(({ kind, icon }) => {
+          const isSelected = kind === route.visitSort.kind;
+          const isDisabled = kind === 'shortest_path' && !origin;
+
+          return (
+            <Touchable
+              key={kind}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={isDisabled}
+              onPress={() => selectSort(kind)}
+            >
+              <ListRow
+                title={t(`route.sort.${kind}.title`)}
+                titleColor={isDisabled ? colors.textSecondary : colors.text}
+                subtitle={isDisabled ? missingOriginText : t(`route.sort.${kind}.description`)}
+                leading={<IconTile icon={icon} />}
+                trailing={<SelectionMark isSelected={isSelected} />}
+              />
+            </Touchable>
+          );
+        })}
+      </RowGroup>
+      <LocationAccessBanner location={location} />
+    </Sheet>
+  );
+}

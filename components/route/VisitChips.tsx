@@ -1,0 +1,27 @@
+import { Chip } from '@/components/ui/Chip';
+import { VISIT_STATUS_STYLES } from '@/components/visit-styles';
+import { useTranslation } from '@/hooks/translation';
+import type { VisitStatus } from '@/lib/api/generated';
+
+const SEVERE_DAYS_PAST_DUE = 90;
+
+export function VisitStatusChip({ status }: { status: VisitStatus }) {
+  const { t } = useTranslation();
+
+  return <Chip label={t(`terms.visitStatus.${status}`)} {...VISIT_STATUS_STYLES[status]} />;
+}
+
+export function DaysPastDueChip({ dayCount }: { dayCount: number }) {
+  const { t } = useTranslation();
+
+  if (dayCount === 0) {
+    return <Chip label={t('route.card.notPastDue')} />;
+  }
+
+  return (
+    <Chip
+      tone={dayCount >= SEVERE_DAYS_PAST_DUE ? 'danger' : 'warning'}
+      label={t('route.card.daysPastDue', { count: dayCount })}
+    />
+  );
+}
