@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/register-app';
 
 import { createBrowserDevice } from './browser-device';
+import { installOfflineFetch } from './browser-fetch';
 import { createBrowserServices } from './browser-services';
 import { registerSimulator } from './panel/register-simulator';
 
@@ -15,5 +16,6 @@ window.fakeDevice = device;
 if (window.innerWidth >= MIN_SIMULATOR_WIDTH) {
   registerSimulator(device);
 } else {
+  installOfflineFetch(device);
   registerApp(createBrowserServices(device));
 }
