@@ -27,7 +27,7 @@ export function usePhotoCapture(draft: Draft) {
     }
   });
 
-  return { isCameraDenied: permission === 'denied' || permission === 'blocked', captureMutation };
+  return { permission, captureMutation };
 }
 
 /** After Android ended the app during a capture, stores that photo and reopens its form. */

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { colors, tones } from '@/constants/colors';
 import { radius } from '@/constants/spacing';
 import { useServices } from '@/context/services';
+import { useTranslation } from '@/hooks/translation';
 import type { LocationFix, MapHandle, MapMarker } from '@/lib/device/services';
 import type { GeoPoint } from '@/lib/domain/distance';
-import { useTranslation } from '@/hooks/translation';
 
 interface FixMapProps {
   fix: LocationFix | null;

@@ -20,7 +20,7 @@ export function GpsChip({ location: { fix, isUnavailable } }: { location: LiveLo
       ? t('location.chip.located')
       : t('location.chip.accuracy', { accuracy: formatDistance(fix.accuracyM) });
 
-  return isSignalWeak(fix.accuracyM) ? (
+  return fix.isMocked || isSignalWeak(fix.accuracyM) ? (
     <Chip tone="warning" icon="warning" label={label} />
   ) : (
     <Chip tone="success" icon="navigate" label={label} />

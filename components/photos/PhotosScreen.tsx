@@ -8,28 +8,29 @@ import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useServices } from '@/context/services';
 import { useLiveLocation } from '@/hooks/live-location';
 import { usePhotoCapture } from '@/hooks/photo-capture';
 import { useTranslation } from '@/hooks/translation';
 import type { PhotoTag } from '@/lib/api/generated';
 import { zPhotoTag } from '@/lib/api/generated/zod.gen';
 import type { Draft } from '@/lib/db/drafts';
-import { logError } from '@/lib/device/error-log';
 import { MAX_PHOTO_COUNT } from '@/lib/domain/procedure-form';
 
+import { CameraAccessNotice } from './CameraAccessNotice';
 import { PhotoGrid } from './PhotoGrid';
 
 export function PhotosScreen({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const { system } = useServices();
   const { fix } = useLiveLocation({ shouldPrompt: false });
-  const { isCameraDenied, captureMutation } = usePhotoCapture(draft);
+  const { permission, captureMutation } = usePhotoCapture(draft);
   const [tag, setTag] = useState<PhotoTag>('facade');
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const photoCount = draft.photos.length;
   const isFull = photoCount >= MAX_PHOTO_COUNT;
+  const isCameraDenied = permission === 'denied' || permission === 'blocked';
+
+  const takePhoto = () => captureMutation.mutate({ tag, point: fix });
 
   function revealNewestPhoto() {
     if (!captureMutation.isIdle && !isCameraDenied) {
@@ -45,15 +46,7 @@ export function PhotosScreen({ draft }: { draft: Draft }) {
       />
       <ScreenContent ref={scrollRef} onContentSizeChange={revealNewestPhoto}>
         {isCameraDenied && (
-          <Banner
-            tone="warning"
-            icon="camera"
-            message={t('photos.cameraDenied')}
-            action={{
-              label: t('common.openSettings'),
-              onPress: () => void system.openAppSettings().catch(logError),
-            }}
-          />
+          <CameraAccessNotice canRequest={permission === 'denied'} onRequest={takePhoto} />
         )}
         {photoCount === 0 ? (
           <EmptyState
@@ -88,7 +81,7 @@ export function PhotosScreen({ draft }: { draft: Draft }) {
           label={t('photos.takePhoto')}
           isDisabled={isCameraDenied || isFull}
           isLoading={captureMutation.isPending}
-          onPress={() => captureMutation.mutate({ tag, point: fix })}
+          onPress={takePhoto}
         />
       </ScreenFooter>
     </Screen>

@@ -34,6 +34,14 @@ export function NotesField({ form, errors, onChange }: FieldGroupProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 96, paddingBottom: spacing.xl },
+  // Margins replace the padding, so that long notes scroll between the label and the counter.
+  input: {
+    minHeight: 62,
+    maxHeight: 124,
+    marginTop: 28,
+    marginBottom: spacing.xl,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   counter: { position: 'absolute', right: 14, bottom: 6, pointerEvents: 'none' },
 });

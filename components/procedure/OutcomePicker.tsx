@@ -1,10 +1,10 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/outcome-styles';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, tones } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
@@ -19,53 +19,65 @@ interface OutcomePickerProps {
   value: ProcedureOutcome | null;
   isInvalid: boolean;
   onChange: (outcome: ProcedureOutcome) => void;
+  /** Shown beside the heading. */
+  trailing?: ReactNode;
 }
 
-export function OutcomePicker({ value, isInvalid, onChange }: OutcomePickerProps) {
+export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomePickerProps) {
   const { t } = useTranslation();
   const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
 
   return (
-    <Section title={t('procedure.outcome')}>
-      <View>
-        <View role="radiogroup" aria-label={t('procedure.outcome')} style={styles.grid}>
-          {zProcedureOutcome.options.map((outcome) => {
-            const { icon, tone } = OUTCOME_STYLES[outcome];
-            const isSelected = outcome === value;
-
-            return (
-              <Touchable
-                key={outcome}
-                role="radio"
-                aria-label={t(`terms.outcome.${outcome}`)}
-                aria-checked={isSelected}
-                onPress={() => onChange(outcome)}
-                style={[
-                  styles.option,
-                  hasLargeText && styles.wide,
-                  isInvalid && styles.invalid,
-                  isSelected && styles.selected,
-                ]}
-              >
-                <Icon name={icon} color={isSelected ? colors.onPrimary : tones[tone].foreground} />
-                <AppText
-                  variant="control"
-                  color={isSelected ? colors.onPrimary : colors.text}
-                  style={styles.label}
-                >
-                  {t(`terms.outcome.${outcome}`)}
-                </AppText>
-              </Touchable>
-            );
-          })}
-        </View>
-        <FieldError message={isInvalid ? t('procedure.errors.outcome') : undefined} />
+    <View>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="label">
+          {t('procedure.outcome')}
+        </AppText>
+        {trailing}
       </View>
-    </Section>
+      <View role="radiogroup" aria-label={t('procedure.outcome')} style={styles.grid}>
+        {zProcedureOutcome.options.map((outcome) => {
+          const { icon, tone } = OUTCOME_STYLES[outcome];
+          const isSelected = outcome === value;
+
+          return (
+            <Touchable
+              key={outcome}
+              role="radio"
+              aria-label={t(`terms.outcome.${outcome}`)}
+              aria-checked={isSelected}
+              onPress={() => onChange(outcome)}
+              style={[
+                styles.option,
+                hasLargeText && styles.wide,
+                isInvalid && styles.invalid,
+                isSelected && styles.selected,
+              ]}
+            >
+              <Icon name={icon} color={isSelected ? colors.onPrimary : tones[tone].foreground} />
+              <AppText
+                variant="control"
+                color={isSelected ? colors.onPrimary : colors.text}
+                style={styles.label}
+              >
+                {t(`terms.outcome.${outcome}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldError message={isInvalid ? t('procedure.errors.outcome') : undefined} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.md,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexBasis: '30%',
@@ -74,7 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 76,
-    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     backgroundColor: colors.card,
     borderColor: colors.border,
@@ -84,5 +95,5 @@ const styles = StyleSheet.create({
   wide: { flexBasis: '45%' },
   invalid: { borderColor: tones.danger.foreground },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { textAlign: 'center' },
+  label: { paddingHorizontal: 2, textAlign: 'center' },
 });

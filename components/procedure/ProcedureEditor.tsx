@@ -16,6 +16,7 @@ import { useGoBack } from '@/hooks/navigation';
 import { useProcedureSubmission } from '@/hooks/procedure-submission';
 import { useReadOnlyReason } from '@/hooks/read-only-reason';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { CreditDetail } from '@/lib/db/credits';
 import type { Draft } from '@/lib/db/drafts';
 import type { ProcedureErrors } from '@/lib/domain/procedure-form';
@@ -44,6 +45,7 @@ export function ProcedureEditor({ detail, draft }: { detail: CreditDetail; draft
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
+  const isNarrowWindow = useIsNarrowWindow();
   const location = useLiveLocation();
   const readOnlyReason = useReadOnlyReason(detail);
   const editor = useDraftEditor(visit.id, draft);
@@ -82,6 +84,7 @@ export function ProcedureEditor({ detail, draft }: { detail: CreditDetail; draft
     return <VisitUnavailableScreen title={t('procedure.title')} reason={readOnlyReason} />;
   }
 
+  const gpsChip = <GpsChip location={location} />;
   const fieldProps = { form: editor.form, errors, onChange: editor.updateForm };
 
   return (
@@ -90,7 +93,7 @@ export function ProcedureEditor({ detail, draft }: { detail: CreditDetail; draft
         title={t('procedure.title')}
         subtitle={borrower.fullName}
         leaveAction="close"
-        trailing={<GpsChip location={location} />}
+        trailing={!isNarrowWindow && gpsChip}
       />
       <ScreenContent ref={scrollRef} contentContainerStyle={isSaving && styles.saving}>
         <DraftNotice editor={editor} readOnlyReason={readOnlyReason} />
@@ -98,14 +101,15 @@ export function ProcedureEditor({ detail, draft }: { detail: CreditDetail; draft
           value={editor.form.outcome}
           isInvalid={errors.outcome !== undefined}
           onChange={(outcome) => editor.updateForm({ outcome })}
+          trailing={isNarrowWindow && gpsChip}
         />
-        {/* Below the outcomes, which must not move under a thumb when the first fix arrives. */}
-        <SaveWarnings location={location} borrower={borrower} />
         {editor.form.outcome === 'promise' && (
           <View onLayout={(event) => recordFieldLayout('promise', event)}>
             <PromiseFields {...fieldProps} balanceCents={credit.balanceCents} />
           </View>
         )}
+        {/* Below the outcomes, which must not move under a thumb when the first fix arrives. */}
+        <SaveWarnings location={location} borrower={borrower} />
         <ContactPersonField {...fieldProps} />
         <View onLayout={(event) => recordFieldLayout('notes', event)}>
           <NotesField {...fieldProps} />

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldError';
@@ -6,15 +6,13 @@ import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/spacing';
 import { useToday } from '@/hooks/clock';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import { addDays } from '@/lib/domain/dates';
 import { formatMoney, parseAmount } from '@/lib/domain/money';
 import { MAX_PROMISE_DAYS, MIN_PROMISE_DAYS } from '@/lib/domain/procedure-form';
 import { getAmountErrorMessage } from '@/lib/i18n/amount-error-message';
 
 import type { FieldGroupProps } from './field-props';
-
-// The width in which both fields fit on one row with the largest amount, at the default font size.
-const MIN_ROW_WINDOW_WIDTH = 360;
 
 export function PromiseFields({
   form,
@@ -23,7 +21,7 @@ export function PromiseFields({
   balanceCents,
 }: FieldGroupProps & { balanceCents: number }) {
   const { t, formatDate } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const today = useToday();
 
   const startDate = addDays(today, MIN_PROMISE_DAYS);
@@ -72,7 +70,7 @@ export function PromiseFields({
     />
   );
 
-  if (width / fontScale < MIN_ROW_WINDOW_WIDTH) {
+  if (isNarrowWindow) {
     return (
       <View style={styles.column}>
         <View>
@@ -90,7 +88,7 @@ export function PromiseFields({
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.cell}>{amountField}</View>
+        <View style={[styles.cell, styles.amountCell]}>{amountField}</View>
         <View style={styles.cell}>{dateField}</View>
       </View>
       <FieldError message={amountError} />
@@ -103,4 +101,6 @@ const styles = StyleSheet.create({
   column: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
+  // Fits the largest amount.
+  amountCell: { minWidth: 166 },
 });

@@ -25,7 +25,11 @@ export function Banner({ message, tone, icon, action }: BannerProps) {
           {message}
         </AppText>
       </View>
-      {action && <TextLink label={action.label} color={foreground} onPress={action.onPress} />}
+      {action && (
+        <View style={styles.action}>
+          <TextLink label={action.label} color={foreground} onPress={action.onPress} />
+        </View>
+      )}
     </View>
   );
 }
@@ -38,6 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
     paddingHorizontal: 14,
+    paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
   content: {
@@ -46,8 +51,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 170,
     gap: 10,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingVertical: spacing.md,
+    minHeight: MIN_TOUCH_TARGET - 2 * spacing.md,
   },
+  // The link's touch target overlaps the padding, so it adds no empty space.
+  action: { marginVertical: -spacing.md },
   message: { flex: 1 },
 });

@@ -12,15 +12,19 @@ import { CALENDAR_DATE_FORMAT } from '@/lib/domain/dates';
 import { CalendarDayOverlay } from './CalendarDayOverlay';
 import { Sheet } from './Sheet';
 
-registerTranslation('es', es);
-registerTranslation('en', en);
+// Plain `es` abbreviates Wednesday as in Spain, with an X.
+const LOCALES = { es: 'es-MX', en: 'en' };
+
+registerTranslation(LOCALES.es, es);
+registerTranslation(LOCALES.en, en);
 
 // The month header, the weekday names and six weeks.
-const CALENDAR_HEIGHT = 410;
+const CALENDAR_HEIGHT = 426;
 
-// The library sets its days in `bodySmall` and its month in `titleSmall`.
+// The library sets its days in `bodySmall` and its month in a translucent `onSurfaceVariant`.
 const CALENDAR_THEME = {
   ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface },
   fonts: {
     ...paperTheme.fonts,
     bodySmall: paperTheme.fonts.bodyLarge,
@@ -75,7 +79,7 @@ export function DatePickerSheet({
         <ThemeProvider theme={CALENDAR_THEME}>
           <Calendar
             mode="single"
-            locale={language}
+            locale={LOCALES[language]}
             date={value === null ? undefined : convertToDeviceDate(value)}
             validRange={
               maxDate === undefined ? undefined : { endDate: convertToDeviceDate(maxDate) }

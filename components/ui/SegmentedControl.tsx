@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
 import { fonts } from '@/constants/typography';
+import { useIsNarrowWindow } from '@/hooks/window';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   optionRole = 'radio',
 }: SegmentedControlProps<Value>) {
   const isTabList = optionRole === 'tab';
+  const textVariant = useIsNarrowWindow() ? 'chip' : 'control';
 
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -49,11 +51,11 @@ export function SegmentedControl<Value extends string>({
               style={styles.option}
             >
               <View style={[styles.optionContent, isSelected && styles.selected]}>
-                <AppText variant="control" color={textColor}>
+                <AppText variant={textVariant} color={textColor}>
                   {option.label}
                 </AppText>
                 {option.count !== undefined && (
-                  <AppText variant="control" color={textColor} style={styles.count}>
+                  <AppText variant={textVariant} color={textColor} style={styles.count}>
                     {option.count}
                   </AppText>
                 )}

@@ -10,11 +10,14 @@ export default function PhotosRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const draftQuery = useDraftQuery(id);
 
+  // The form stores a draft and navigates here at once, so a cached null can be out of date.
+  if (draftQuery.data === null && !draftQuery.isFetching) {
+    return <Redirect href={`/visit/${id}/procedure`} />;
+  }
+
   return (
     <TaskQuery title={t('photos.title')} query={draftQuery}>
-      {(draft) =>
-        draft ? <PhotosScreen draft={draft} /> : <Redirect href={`/visit/${id}/procedure`} />
-      }
+      {(draft) => draft && <PhotosScreen draft={draft} />}
     </TaskQuery>
   );
 }

@@ -12,6 +12,7 @@ export const photos: typeof es.photos = {
   delete: 'Delete photo',
   deleteNumbered: 'Delete photo %{number}',
   cameraDenied: 'Aldaba has no permission to use the camera.',
+  allowCamera: 'Allow the camera',
   limitReached: 'You have %{maximum} photos. Delete one to take another.',
   recovered: 'Your last photo was recovered',
   empty: {

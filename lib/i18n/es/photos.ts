@@ -10,6 +10,7 @@ export const photos = {
   delete: 'Eliminar foto',
   deleteNumbered: 'Eliminar foto %{number}',
   cameraDenied: 'Aldaba no tiene permiso para usar la cámara.',
+  allowCamera: 'Permitir la cámara',
   limitReached: 'Ya tienes %{maximum} fotos. Elimina una para tomar otra.',
   recovered: 'Recuperamos tu última foto',
   empty: {
