@@ -73,8 +73,11 @@ export const PROCEDURE_COLUMNS: ProcedureColumn[] = [
   },
   { header: 'Latitud', getCell: ({ procedure }) => procedure.lat },
   { header: 'Longitud', getCell: ({ procedure }) => procedure.lng },
-  { header: 'Precisión (m)', getCell: ({ procedure }) => roundMetres(procedure.accuracyM) },
-  { header: 'Distancia (m)', getCell: ({ procedure }) => roundMetres(procedure.distanceM) },
+  {
+    header: 'Precisión (m)',
+    getCell: ({ procedure }) => procedure.accuracyM && Math.round(procedure.accuracyM),
+  },
+  { header: 'Distancia (m)', getCell: ({ procedure }) => procedure.distanceM },
   {
     header: 'Alertas',
     width: 30,
@@ -83,7 +86,3 @@ export const PROCEDURE_COLUMNS: ProcedureColumn[] = [
   { header: 'Fotos', getCell: ({ photoCount }) => photoCount },
   { header: 'Id de gestión', width: 38, getCell: ({ procedure }) => procedure.id },
 ];
-
-function roundMetres(metres: number | null): number | null {
-  return metres === null ? null : Math.round(metres);
-}

@@ -8,6 +8,7 @@ const EMPTY_PLACEHOLDER = /^(?:-|null|n\/[ad]|s\/d)$/i;
 const TOTALS_LABEL = /^(?:gran )?total(?:es| general)?:?$/i;
 
 export interface ParsedRow {
+  rowNumber: number;
   values: Record<string, CellValue>;
   errors: RowError[];
 }
@@ -45,10 +46,10 @@ export function parseRow(
   if (cells.length > headerLength) {
     const message = `has ${cells.length} cells and the header has ${headerLength}; quote the value that contains the delimiter`;
 
-    return { values: {}, errors: [{ rowNumber, message }] };
+    return { rowNumber, values: {}, errors: [{ rowNumber, message }] };
   }
 
-  const row: ParsedRow = { values: {}, errors: [] };
+  const row: ParsedRow = { rowNumber, values: {}, errors: [] };
   for (const column of columns) {
     try {
       row.values[column.field] = parseCell(column, cells[column.index]);

@@ -1,9 +1,10 @@
+import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 import type { FileColumn } from './header.js';
 import type { ImportColumn } from './import-definition.js';
-import { type ErrorList, MAX_REPORTED_ERROR_COUNT } from './import-errors.js';
-import { isDataRow, parseRow } from './parse-row.js';
+import { type ErrorList, mergeErrorLists } from './import-errors.js';
+import { isDataRow, type ParsedRow, parseRow } from './parse-row.js';
 import type { Table } from './tables/table.js';
 
 const BATCH_ROW_COUNT = 2000;
@@ -21,42 +22,50 @@ export async function createStagingTable(transaction: Transaction, columns: Impo
   `);
 }
 
-async function insertBatch(transaction: Transaction, batch: object[]): Promise<void> {
+async function* parseBatches(table: Table, columns: FileColumn[]) {
+  const batch: ParsedRow[] = [];
+
+  for await (const row of table.readRows()) {
+    if (isDataRow(row, columns)) batch.push(parseRow(row, columns, table.header.length));
+    if (batch.length === BATCH_ROW_COUNT) yield batch.splice(0);
+  }
+
+  yield batch;
+}
+
+async function insertBatch(transaction: Transaction, batch: ParsedRow[]): Promise<void> {
+  const records = batch.map(({ rowNumber, values, errors }) => ({
+    row_number: rowNumber,
+    invalid_fields: errors.flatMap((error) => error.column?.field ?? []),
+    ...values,
+  }));
+
   await transaction.execute(sql`
     insert into staged_rows
-    select * from json_populate_recordset(null::staged_rows, ${JSON.stringify(batch)})
+    select * from json_populate_recordset(null::staged_rows, ${JSON.stringify(records)})
   `);
 }
 
-/** Streams the table's rows into `staged_rows`, holding one batch in memory at a time. */
+/** Streams the table's rows into `staged_rows` in batches. */
 export async function stageRows(
   transaction: Transaction,
   table: Table,
   columns: FileColumn[],
   onBatchStaged: (rowCount: number) => void,
 ): Promise<{ rowCount: number; cellErrors: ErrorList }> {
-  const cellErrors: ErrorList = { errors: [], totalCount: 0 };
-  const batch: object[] = [];
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL stores this one.
+  const batches: AsyncIterable<ParsedRow[]> = Readable.from(parseBatches(table, columns));
+  let cellErrors: ErrorList = { errors: [], totalCount: 0 };
   let rowCount = 0;
 
-  for await (const row of table.readRows()) {
-    if (!isDataRow(row, columns)) continue;
+  for await (const batch of batches) {
+    await insertBatch(transaction, batch);
 
-    const { values, errors } = parseRow(row, columns, table.header.length);
-    cellErrors.totalCount += errors.length;
-    if (cellErrors.errors.length < MAX_REPORTED_ERROR_COUNT) cellErrors.errors.push(...errors);
-
-    const invalidFields = errors.flatMap((error) => error.column?.field ?? []);
-    batch.push({ row_number: row.rowNumber, invalid_fields: invalidFields, ...values });
-    rowCount += 1;
-
-    if (batch.length === BATCH_ROW_COUNT) {
-      await insertBatch(transaction, batch.splice(0));
-      onBatchStaged(rowCount);
-    }
+    const errors = batch.flatMap((row) => row.errors);
+    cellErrors = mergeErrorLists([cellErrors, { errors, totalCount: errors.length }]);
+    rowCount += batch.length;
+    onBatchStaged(rowCount);
   }
-
-  await insertBatch(transaction, batch);
 
   // Autovacuum never analyzes a temporary table, and the joins that follow need its statistics.
   await transaction.execute(sql`analyze staged_rows`);

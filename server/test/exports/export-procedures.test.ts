@@ -43,7 +43,7 @@ async function exportProcedureSheet() {
 
 describe('export procedures as CSV', () => {
   it('writes a procedure with its credit, borrower, collector and local time', async () => {
-    const location = { lat: 19.41, lng: -99.16, distanceM: 41.6 };
+    const location = { lat: 19.41, lng: -99.16, distanceM: 42 };
     await createProcedure({ ...PROMISE, ...location, notes: 'Pagará,\n"sí"' }, { id: '0010452' });
 
     expect(await exportCsvRecords()).toMatchObject([

@@ -1,6 +1,7 @@
 import { CellError, normalizeText, type Cell, type CellType } from './cell.js';
 
-const INTEGER = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/;
+const THOUSANDS_COMMA = /,(?=\d{3}\b)/g;
+const THOUSANDS_POINT = /\.\d{3}$/;
 const DECIMAL = /^[-+]?\d+(?:[.,]\d+)?(?:e[-+]?\d+)?$/i;
 
 /** Gives the notations of a negative number, `−5`, `(5)` and `5-`, a leading hyphen. */
@@ -16,10 +17,13 @@ function parseDecimal(cell: Cell): number {
 }
 
 function parseInteger(cell: Cell): number {
-  const digits = INTEGER.exec(normalizeText(cell))?.[1];
-  if (digits === undefined) throw new CellError('is not a whole number of 0 or more');
+  const text = normalizeText(cell);
+  const value = parseDecimal(text.replace(THOUSANDS_COMMA, ''));
+  if (!Number.isInteger(value) || THOUSANDS_POINT.test(text)) {
+    throw new CellError('is not a whole number');
+  }
 
-  return Number(digits.replaceAll(',', ''));
+  return value;
 }
 
 function requireRange(value: number, min: number, max: number): number {
