@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { routeBundleSchema } from '../../src/routes/routes.schemas.js';
 import { setUpApi } from '../support/api.js';
 import { ROUTE_DATE } from '../support/factories.js';
@@ -11,6 +11,13 @@ import {
 } from '../support/requests.js';
 
 const api = await setUpApi();
+
+async function countQueries(sendRequest: () => Promise<unknown>) {
+  using query = vi.spyOn(api.serverPool, 'query');
+  await sendRequest();
+
+  return query.mock.calls.length;
+}
 
 describe('GET /routes', () => {
   it('returns exactly the fields of the RouteBundle schema', async () => {
@@ -109,6 +116,16 @@ describe('GET /routes', () => {
     const bundle = await downloadRoute(collector);
 
     expect(bundle).toMatchObject({ visits: [], credits: [] });
+  });
+
+  it('runs as many queries for 20 visits as for one', async () => {
+    const { collector, route } = await api.createAssignment();
+    const queryCountForOne = await countQueries(() => downloadRoute(collector));
+    await Promise.all(Array.from({ length: 19 }, () => api.createVisit(route)));
+
+    const queryCountForTwenty = await countQueries(() => downloadRoute(collector));
+
+    expect([queryCountForOne, queryCountForTwenty]).toEqual([12, 12]);
   });
 
   it('reports a date with no route', async () => {

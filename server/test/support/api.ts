@@ -6,6 +6,8 @@ import { afterAll } from 'vitest';
 import { SessionsService } from '../../src/auth/sessions.service.js';
 import type { Config } from '../../src/config/config.js';
 import { createApp } from '../../src/create-app.js';
+import type { Database } from '../../src/database/database.js';
+import { DATABASE } from '../../src/database/database.module.js';
 import { setUpDatabase } from './database.js';
 import { createFactories } from './factories.js';
 
@@ -61,6 +63,7 @@ export async function setUpApi(configOverrides: Partial<Config> = {}) {
   return {
     ...factories,
     db: database.db,
+    serverPool: app.get<Database>(DATABASE).$client,
     config,
     anonymousClient: supertest.agent(server),
     createClient,
