@@ -1,29 +1,18 @@
-import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import axios from 'axios';
 
-import type { LoginRequest, PhotoRequest, Session } from '@/lib/api/generated';
+import { type ApiClient, createApiClient } from '@/lib/api/client';
+import type { LoginRequest } from '@/lib/api/generated';
 
-function throwRequestError({ config, message, response }: AxiosError): never {
-  throw new Error(`${config?.url}: ${message} ${JSON.stringify(response?.data ?? '')}`);
-}
+// The default adapter would send these local requests through HTTP_PROXY.
+const adapter = axios.getAdapter('fetch');
 
-/** Signs in and returns a client that sends that user's token. */
+/** Signs in and returns the app's API client with that user's token. */
 export async function openApiSession(
-  apiUrl: string,
+  baseUrl: string,
   { email, password }: LoginRequest,
-): Promise<AxiosInstance> {
-  const client = axios.create({ baseURL: apiUrl, proxy: false });
-  client.interceptors.response.use(null, throwRequestError);
+): Promise<ApiClient> {
+  const anonymousClient = createApiClient({ baseUrl, adapter, getToken: () => null });
+  const { token } = await anonymousClient.login({ email, password });
 
-  const { data: session } = await client.post<Session>('/auth/login', { email, password });
-  client.defaults.headers.common.Authorization = `Bearer ${session.token}`;
-
-  return client;
-}
-
-export async function postPhoto(
-  client: AxiosInstance,
-  procedureId: string,
-  photo: PhotoRequest,
-): Promise<void> {
-  await client.post(`/procedures/${procedureId}/photos`, axios.toFormData(photo, new FormData()));
+  return createApiClient({ baseUrl, adapter, getToken: () => token });
 }

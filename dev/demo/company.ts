@@ -1,10 +1,19 @@
-import type { SolutionProduct } from '@/lib/api/generated';
+import type { Company, SolutionProduct } from '@/lib/api/generated';
 
-/** The server's company settings. */
+export const DEMO_COMPANY = {
+  name: 'Administradora de Cartera Anáhuac, S.A. de C.V.',
+  phone: '55 0000 0100',
+  complaintsContact: 'quejas@aldaba.example',
+  contactHours: { start: '08:00', end: '21:00' },
+} satisfies Company;
+
+/** The company as the server's settings. */
 export const COMPANY_ENVIRONMENT = {
-  COMPANY_NAME: 'Administradora de Cartera Anáhuac, S.A. de C.V.',
-  COMPANY_PHONE: '55 0000 0100',
-  COMPLAINTS_CONTACT: 'quejas@aldaba.example',
+  COMPANY_NAME: DEMO_COMPANY.name,
+  COMPANY_PHONE: DEMO_COMPANY.phone,
+  COMPLAINTS_CONTACT: DEMO_COMPANY.complaintsContact,
+  CONTACT_HOURS_START: DEMO_COMPANY.contactHours.start,
+  CONTACT_HOURS_END: DEMO_COMPANY.contactHours.end,
 };
 
 export const PAYMENT_PLAN: SolutionProduct = {

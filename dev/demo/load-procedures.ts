@@ -1,11 +1,10 @@
-import type { AxiosInstance } from 'axios';
-
-import type { Procedure, ProcedureRequest } from '@/lib/api/generated';
+import type { ApiClient } from '@/lib/api/client';
+import type { Procedure } from '@/lib/api/generated';
 
 import type { DemoCollector } from './accounts';
 import { drawPhoto } from './photos';
 import type { DemoProcedure } from './procedures';
-import { openApiSession, postPhoto } from '../backend/api-session';
+import { openApiSession } from '../backend/api-session';
 import { queryRows } from '../backend/postgres';
 import type { BackendAddresses } from '../backend/server';
 
@@ -40,23 +39,21 @@ const BACKDATE_SQL = `
 `;
 
 async function sendProcedure(
-  api: AxiosInstance,
+  api: ApiClient,
   { request, photos }: DemoProcedure,
   visitId: string,
 ): Promise<Procedure> {
   const { id, createdAt, creditId, lat, lng } = request;
-  const response = await api.post<Procedure>('/procedures', {
-    ...request,
-    visitId,
-  } satisfies ProcedureRequest);
+  const procedure = await api.createProcedure({ ...request, visitId });
 
   for (const photo of photos) {
     const file = await drawPhoto(photo.tag, Number(creditId.slice(-2)));
+    const metadata = { ...photo, procedureId: id, takenAt: createdAt, lat, lng };
 
-    await postPhoto(api, id, { ...photo, takenAt: createdAt, lat, lng, file });
+    await api.uploadPhoto(metadata, (form, fieldName) => form.append(fieldName, file));
   }
 
-  return response.data;
+  return procedure;
 }
 
 async function loadCollectorProcedures(
@@ -83,7 +80,7 @@ async function loadCollectorProcedures(
     const { reviewFlags } = await sendProcedure(collectorApi, procedure, visit.id);
 
     if (reviewFlags.length > 0 && !isReviewPending) {
-      await supervisorApi.post(`/procedures/${request.id}/review`);
+      await supervisorApi.reviewProcedure(request.id);
     }
   }
 }

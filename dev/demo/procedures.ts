@@ -1,14 +1,14 @@
 import { faker } from '@faker-js/faker/locale/base';
-import moment from 'moment-timezone';
-import { v5 as createNameBasedUuid } from 'uuid';
+import moment from 'moment';
 
 import type { PhotoTag, ProcedureRequest } from '@/lib/api/generated';
-import { addDays, formatInstantWithOffset, getLocalDate } from '@/lib/domain/dates';
+import { addDays, formatInstantWithOffset, getLocalDate, getStartOfDate } from '@/lib/domain/dates';
 
-import { DEMO_EMAIL_DOMAIN, DEMO_TIME_ZONE, type DemoCollector } from './accounts';
+import { DEMO_TIME_ZONE, type DemoCollector } from './accounts';
 import { offsetPoint } from './addresses';
 import { generateProcedure } from './generated-procedures';
 import { buildPlanOffer } from './offers';
+import { createStableId } from './stable-id';
 import type { CreditTemplate, ProcedureTemplate } from './templates';
 import type { Territory } from './territories';
 
@@ -25,13 +25,8 @@ export interface DemoProcedure {
   isReviewPending: boolean;
 }
 
-/** The API ignores an id that it already has, so an interrupted load can be repeated. */
-function createStableId(...keys: string[]): string {
-  return createNameBasedUuid([...keys, DEMO_EMAIL_DOMAIN].join('.'), createNameBasedUuid.DNS);
-}
-
 function getInstantMs(date: string, time: string): number {
-  return moment.tz(`${date}T${time}`, DEMO_TIME_ZONE).valueOf();
+  return Date.parse(getStartOfDate(date, DEMO_TIME_ZONE)) + moment.duration(time).asMilliseconds();
 }
 
 function buildProcedure(

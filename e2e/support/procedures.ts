@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { openApiSession, postPhoto } from '@/dev/backend/api-session';
+import { openApiSession } from '@/dev/backend/api-session';
 import type { PortfolioCredit } from '@/dev/backend/portfolio';
 import { drawPhoto } from '@/dev/demo/photos';
 import type { PhotoTag, Procedure, ProcedureRequest } from '@/lib/api/generated';
@@ -27,7 +27,7 @@ export async function postProcedure(
   const api = await openApiSession(getRunAddresses().apiUrl, collector);
   const createdAt = formatInstantWithOffset(Date.now() - daysAgo * MS_PER_DAY, collector.timeZone);
 
-  const { data: procedure } = await api.post<Procedure>('/procedures', {
+  const procedure = await api.createProcedure({
     id: randomUUID(),
     visitId: await getVisitId(credit, getLocalDate(createdAt, collector.timeZone)),
     creditId: credit.id,
@@ -36,12 +36,13 @@ export async function postProcedure(
     accuracyM: 8,
     ...credit.point,
     ...overrides,
-  } satisfies ProcedureRequest);
+  });
 
   for (const [index, tag] of photoTags.entries()) {
-    const photo = { id: randomUUID(), tag, takenAt: createdAt, file: await drawPhoto(tag, index) };
+    const file = await drawPhoto(tag, index);
+    const metadata = { id: randomUUID(), procedureId: procedure.id, tag, takenAt: createdAt };
 
-    await postPhoto(api, procedure.id, photo);
+    await api.uploadPhoto(metadata, (form, fieldName) => form.append(fieldName, file));
   }
 
   return procedure;

@@ -48,8 +48,6 @@ export async function startApi(environment: Record<string, string>): Promise<Run
     env: {
       ...process.env,
       ...COMPANY_ENVIRONMENT,
-      CONTACT_HOURS_START: '08:00',
-      CONTACT_HOURS_END: '21:00',
       LOG_LEVEL: 'error',
       PORT: String(port),
       ...environment,
