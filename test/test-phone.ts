@@ -1,12 +1,15 @@
 import { issueToken } from '@/dev/fake-server/auth';
 import { createFakeServer, type FakeServer } from '@/dev/fake-server/fake-server';
+import { createFakeConnectivity, createNetworkAdapter } from '@/dev/fakes/connectivity';
 import { createFakeDevice, type FakeDevice } from '@/dev/fakes/device';
-import { createTestServices } from '@/dev/fakes/test-services';
+import { createMemoryStore } from '@/dev/fakes/key-value-store';
+import { createFakeLifecycle } from '@/dev/fakes/lifecycle';
+import { createFakePhotoFileStore } from '@/dev/fakes/photo-files';
+import { createSqlJsDatabases } from '@/dev/fakes/sql-js-databases';
 import { createApiClient, type ApiClient } from '@/lib/api/client';
 import type { RouteBundle, User } from '@/lib/api/generated';
 import { openDatabase } from '@/lib/db/database';
 import { getRouteView, type RouteView } from '@/lib/db/route-view';
-import type { DeviceServices } from '@/lib/device/services';
 import { createSyncEngine } from '@/lib/sync/sync-engine';
 
 import { COLLECTOR, PASSWORD, SECOND_COLLECTOR, SUPERVISOR } from './accounts';
@@ -27,7 +30,7 @@ interface Environment {
   bundle: RouteBundle;
   server: FakeServer;
   device: FakeDevice;
-  services: DeviceServices;
+  services: ReturnType<typeof createServices>;
   credentials: { token: string };
 }
 
@@ -41,6 +44,17 @@ interface TestPhoneOptions extends BundleOverrides {
 
 export type TestPhone = Awaited<ReturnType<typeof launchPhone>>;
 
+function createServices(device: FakeDevice, server: FakeServer, userId: string) {
+  return {
+    api: { baseUrl: BASE_URL, adapter: createNetworkAdapter(device, server.adapter) },
+    databases: createSqlJsDatabases(device),
+    photoFiles: createFakePhotoFileStore(device, new Map(), userId),
+    preferences: createMemoryStore(),
+    connectivity: createFakeConnectivity(device),
+    lifecycle: createFakeLifecycle(device),
+  };
+}
+
 async function launchPhone(environment: Environment) {
   const { user, services, credentials } = environment;
   const connection = createCrashableConnection(
@@ -48,8 +62,7 @@ async function launchPhone(environment: Environment) {
   );
   const database = await openDatabase(connection);
   const api = createApiClient({ ...services.api, getToken: () => credentials.token });
-  const photoFiles = services.getPhotoFileStore(user.id);
-  const syncEngine = createSyncEngine({ ...services, user, database, api, photoFiles });
+  const syncEngine = createSyncEngine({ ...services, user, database, api });
 
   void connection.crashed.then(() => syncEngine.stop());
   syncEngine.resume();
@@ -60,18 +73,16 @@ async function launchPhone(environment: Environment) {
     connection,
     database,
     api,
-    photoFiles,
+    photoFiles: services.photoFiles,
     syncEngine,
   };
 }
 
 /**
  * The real database and sync engine of one collector, without screens or sign-in. By default the
- * route has the one visit `VISIT_ID`. Installs fake timers that start at `NOW_MS`.
+ * route has the one visit `VISIT_ID`.
  */
-export async function createTestPhone(options: TestPhoneOptions = {}): Promise<TestPhone> {
-  jest.useFakeTimers({ now: NOW_MS });
-
+export async function createPhone(options: TestPhoneOptions): Promise<TestPhone> {
   const { user = COLLECTOR, otherBundles = [], isDownloaded = true, isOnline = true } = options;
   const bundle = buildRouteBundle(user, { visits: [{ id: VISIT_ID }], ...options });
   const accounts = [user, SECOND_COLLECTOR, SUPERVISOR].map((member) => ({
@@ -80,7 +91,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
   }));
   const server = createFakeServer({ accounts, bundles: [bundle, ...otherBundles] });
   const device = createFakeDevice();
-  const services = createTestServices(device, { baseUrl: BASE_URL, adapter: server.adapter });
+  const services = createServices(device, server, user.id);
   const credentials = { token: issueToken(server.data, user.id) };
 
   const phone = await launchPhone({ user, bundle, server, device, services, credentials });
@@ -93,6 +104,13 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
   device.setState({ isOnline });
 
   return phone;
+}
+
+/** Creates a phone under Jest's fake timers, which start at `NOW_MS`. */
+export function createTestPhone(options: TestPhoneOptions = {}): Promise<TestPhone> {
+  jest.useFakeTimers({ now: NOW_MS });
+
+  return createPhone(options);
 }
 
 /** Ends the process without warning, and launches the app again. */

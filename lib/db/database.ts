@@ -26,6 +26,8 @@ export interface Database {
   ): Promise<Result>;
   watchChanges(onChange: ChangeListener): Unsubscribe;
   close(): Promise<void>;
+  /** Held from the write of a photo file to the insert of its row, when it looks like an orphan. */
+  photoFileMutex: Mutex;
 }
 
 function createDatabase(connection: SqlConnection): Database {
@@ -41,6 +43,8 @@ function createDatabase(connection: SqlConnection): Database {
   });
 
   return {
+    photoFileMutex: new Mutex(),
+
     read: (operation) => mutex.runExclusive(() => operation(db)),
 
     async write(operation) {

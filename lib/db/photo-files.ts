@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import type { PhotoFileStore } from '@/lib/device/services';
 
 import type { Database } from './database';
@@ -10,15 +8,12 @@ export interface PhotoStorage {
   photoFiles: PhotoFileStore;
 }
 
-/** Held from the write of a file to the insert of its row, when the file looks like an orphan. */
-export const photoFileMutex = new Mutex();
-
 /**
  * Deletes the files that no row refers to. Rows are always deleted before their files, so an
  * interruption leaves an orphan for the next call and never a row without its file.
  */
 export function deleteOrphanFiles({ database, photoFiles }: PhotoStorage): Promise<void> {
-  return photoFileMutex.runExclusive(async () => {
+  return database.photoFileMutex.runExclusive(async () => {
     const rows = await database.read((db) =>
       db.selectDistinct({ fileName: photos.fileName }).from(photos),
     );

@@ -6,7 +6,7 @@ import type { GeoPoint } from '@/lib/domain/distance';
 import { MAX_PHOTO_COUNT } from '@/lib/domain/procedure-form';
 
 import type { Database, SqlExecutor } from './database';
-import { deleteOrphanFiles, photoFileMutex, type PhotoStorage } from './photo-files';
+import { deleteOrphanFiles, type PhotoStorage } from './photo-files';
 import { enqueueUpload } from './queue';
 import { drafts, photos, procedures, queueItems, type SyncState } from './schema';
 import { getVisit } from './visits';
@@ -113,7 +113,7 @@ function insertPhoto(database: Database, photo: NewPhoto, file: StoredPhotoFile)
 }
 
 export function addPhoto({ database, photoFiles }: PhotoStorage, photo: NewPhoto): Promise<void> {
-  return photoFileMutex.runExclusive(async () => {
+  return database.photoFileMutex.runExclusive(async () => {
     const file = await photoFiles.saveImage(photo.image);
 
     try {

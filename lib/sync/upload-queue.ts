@@ -75,10 +75,9 @@ async function uploadItem(context: SyncContext, item: QueueItem): Promise<void> 
 /** Sends the due items one at a time. It selects each anew, so a new procedure precedes photos. */
 export async function drainQueue(context: SyncContext): Promise<void> {
   const { database, status } = context;
+  let item = await claimNextItem(database);
 
   try {
-    let item = await claimNextItem(database);
-
     while (item && !status.getState().isPaused) {
       status.setState({ isUploading: true });
       await uploadItem(context, item);
@@ -86,6 +85,9 @@ export async function drainQueue(context: SyncContext): Promise<void> {
     }
   } finally {
     status.setState({ isUploading: false });
-    await releaseUploadingItems(database);
+
+    if (item) {
+      await releaseUploadingItems(database);
+    }
   }
 }
