@@ -1,7 +1,7 @@
+import { clearLine, cursorTo } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 import type { INestApplicationContext } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import ora from 'ora';
 import type { Config } from '../config/config.js';
 import { DATABASE } from '../database/database.module.js';
 import { assertDatabaseReady } from '../database/migrations.js';
@@ -52,12 +52,18 @@ export async function withProgress<Result>(
   initialStatus: string,
   work: (onProgress: (status: string) => void) => Promise<Result>,
 ): Promise<Result> {
-  const spinner = ora({ stream: stderr, isSilent: !stderr.isTTY, discardStdin: false });
-  spinner.start(initialStatus);
+  function showStatus(status: string): void {
+    if (!stderr.isTTY) return;
 
+    clearLine(stderr, 0);
+    cursorTo(stderr, 0);
+    stderr.write(status);
+  }
+
+  showStatus(initialStatus);
   try {
-    return await work((status) => spinner.start(status).render());
+    return await work(showStatus);
   } finally {
-    spinner.stop();
+    showStatus('');
   }
 }

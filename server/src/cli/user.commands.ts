@@ -61,10 +61,10 @@ async function listUsers(context: CliContext, { email }: Partial<UserOptions>) {
     Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
   );
 
-  for (const row of [header, ...rows]) {
-    const paddedCells = row.map((cell, index) => cell.padEnd(widths[index] ?? 0));
-    printLine(context, paddedCells.join('  ').trimEnd());
-  }
+  const lines = [header, ...rows].map((row) =>
+    row.map((cell, index) => cell.padEnd(widths[index] ?? 0)).join('  '),
+  );
+  printLine(context, lines.map((line) => line.trimEnd()).join('\n'));
 }
 
 async function updateUser(context: CliContext, options: UpdateOptions) {

@@ -1,6 +1,6 @@
 import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import type { CliContext } from '../../src/cli/cli-context.js';
 import { runCli } from '../../src/cli/run-cli.js';
 import { parseConfig } from '../../src/config/config.js';
@@ -47,8 +47,7 @@ describe('the CLI', () => {
   });
 
   it('shows progress on a terminal', async () => {
-    const cursorMethods = { cursorTo: vi.fn(), moveCursor: vi.fn(), clearLine: vi.fn() };
-    const terminal = Object.assign(new PassThrough(), { isTTY: true, ...cursorMethods });
+    const terminal = Object.assign(new PassThrough(), { isTTY: true });
 
     await runCli(
       ['import', 'credits', getSamplePath('credits')],

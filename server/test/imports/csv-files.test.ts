@@ -44,6 +44,8 @@ describe('a CSV file gives the same result as the clean one', () => {
     ['title rows', `Cartera "Norte"; marzo\nCliente:,Fondo Sierra Madre\n\n${CLEAN_CSV}`],
     ['a title of two lines', `"Cartera\r\nde marzo"\r\n${CLEAN_CSV}`],
     ['empty rows', `${CLEAN_CSV.replace('\n', '\n\n  \n')},,,\n\n`],
+    ['a credit number marked as text by a formula', CLEAN_CSV.replace('0010452', '="0010452"')],
+    ['a credit number marked as text by an apostrophe', CLEAN_CSV.replace('0010452', "'0010452")],
     ['a row of totals', `${CLEAN_CSV}Total,,,,,,,,,40000.00,32150.75,5400.00,,,,\n`],
     ['extra columns', formatCsv([{ id: '1', sucursal: 'Centro', ...CREDIT_ROW }])],
     [

@@ -9,6 +9,9 @@ const MAX_EXACT_SPREADSHEET_INTEGER = 999_999_999_999_999;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 
+// Systems write ="0010452" or '0010452 to keep Excel from dropping the zeros.
+const TEXT_MARKER = /^="(.+)"$|^'(.+?)'?$/;
+
 // An extension, a second number, or the decimals of a number exported as a float.
 const PHONE_SUFFIX = /(?:ext|[/;]).*$|(?<=^\d+)\.00?$/i;
 
@@ -32,13 +35,13 @@ function assertDigitsIntact(cell: Cell): void {
 function parseKey(cell: Cell): string {
   assertDigitsIntact(cell);
 
-  return parseText(cell, MAX_KEY_LENGTH);
+  return parseText(cell, MAX_KEY_LENGTH).replace(TEXT_MARKER, '$1$2');
 }
 
 function maskPhone(cell: Cell): string | null {
   assertDigitsIntact(cell);
 
-  const firstNumber = normalizeText(cell).replace(PHONE_SUFFIX, '');
+  const firstNumber = parseText(cell, MAX_TEXT_LENGTH).replace(PHONE_SUFFIX, '');
   const digits = firstNumber.replace(/\D/g, '');
   if (digits.length < VISIBLE_PHONE_DIGIT_COUNT) return null;
 
