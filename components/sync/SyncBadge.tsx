@@ -20,17 +20,21 @@ export function SyncBadge() {
   }
 
   const isUpToDate = work.itemCount === 0;
+  const label = isUpToDate
+    ? t('sync.badge.upToDate')
+    : t('sync.badge.pending', { count: work.itemCount });
   const color = isUpToDate ? colors.text : tones.warning.foreground;
 
   return (
     <Touchable
+      aria-label={label}
       accessibilityHint={t('sync.badge.hint')}
       onPress={() => router.navigate('/sync')}
       style={[styles.badge, !isUpToDate && styles.pending]}
     >
       <Icon name={isUpToDate ? 'cloud-done-outline' : 'cloud-upload-outline'} color={color} />
       <AppText variant="control" color={color}>
-        {isUpToDate ? t('sync.badge.upToDate') : t('sync.badge.pending', { count: work.itemCount })}
+        {label}
       </AppText>
     </Touchable>
   );
