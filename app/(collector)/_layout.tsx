@@ -1,9 +1,14 @@
 import { SignInRequiredBanner } from '@/components/auth/SignInRequiredBanner';
 import { TabNavigator } from '@/components/ui/TabNavigator';
+import { usePendingPhotoRecovery } from '@/hooks/photo-capture';
 import { useTranslation } from '@/hooks/translation';
+
+export const unstable_settings = { anchor: 'route' };
 
 export default function CollectorLayout() {
   const { t } = useTranslation();
+
+  usePendingPhotoRecovery();
 
   return (
     <TabNavigator
