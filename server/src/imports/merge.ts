@@ -2,7 +2,7 @@ import { type SQL, sql, type Table } from 'drizzle-orm';
 import type { Transaction } from '../database/database.js';
 
 /** A table whose columns `fields` take the staged values of the same names. */
-export interface MergeTarget {
+interface MergeTarget {
   table: Table;
   fields: string[];
   /** Matches a row of the table with its row of `staged_rows`. */
