@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAuthStore } from '@/context/auth';
@@ -26,15 +27,18 @@ export function useAuthMutation<Variables = void>(action: (variables: Variables)
 }
 
 export function useIsBiometricAvailable(): boolean {
-  const { biometrics } = useServices();
+  const { biometrics, lifecycle } = useServices();
 
-  const query = useQuery({
+  const { data: isAvailable = false, refetch } = useQuery({
     queryKey: ['biometric-availability'],
     queryFn: () => biometrics.isAvailable(),
     staleTime: 0,
   });
 
-  return query.data ?? false;
+  // The user can enrol a fingerprint in the system settings and return.
+  useEffect(() => lifecycle.watchState(() => void refetch()), [lifecycle, refetch]);
+
+  return isAvailable;
 }
 
 export function useIsBiometricEnabled(): boolean {

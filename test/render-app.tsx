@@ -4,9 +4,8 @@ import { format } from 'node:util';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/AppProviders';
-import { createAuthStore } from '@/lib/auth/auth-store';
 
-import { createTestApp, type TestApp, type TestAppOptions } from './test-app';
+import { createTestApp, restartProcess, type TestApp, type TestAppOptions } from './test-app';
 
 let consoleError: jest.SpyInstance;
 
@@ -55,7 +54,6 @@ export async function renderApp({
 /** Simulates a cold start, which keeps only the stored data and opens on the lock screen. */
 export async function restartApp(app: TestApp, url?: string): Promise<void> {
   await screen.unmount();
-
-  app.authStore = createAuthStore(app.services);
+  await restartProcess(app);
   await mountApp(app, url);
 }

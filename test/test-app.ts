@@ -4,7 +4,7 @@ import { createFakeServer, type FakeServer } from '@/dev/fake-server/fake-server
 import { createFakeDevice, type FakeDevice, type FakeDeviceSettings } from '@/dev/fakes/device';
 import { createTestServices } from '@/dev/fakes/test-services';
 import type { Company, RouteBundle, User } from '@/lib/api/generated';
-import { getOpenSession } from '@/lib/auth/auth-state';
+import { getOpenSession, selectOverlayKind, type AuthOverlayKind } from '@/lib/auth/auth-state';
 import { createAuthStore, type AuthStore } from '@/lib/auth/auth-store';
 import type { UserSession } from '@/lib/auth/user-session';
 import type { DeviceServices } from '@/lib/device/services';
@@ -29,6 +29,24 @@ export interface TestApp {
   server: FakeServer;
   services: DeviceServices;
   authStore: AuthStore;
+}
+
+const authStores: AuthStore[] = [];
+
+afterEach(async () => {
+  await Promise.all(authStores.splice(0).map(stopSyncEngine));
+});
+
+async function stopSyncEngine(authStore: AuthStore): Promise<void> {
+  await authStore.getState().session?.syncEngine.stop();
+}
+
+/** The store's sync engine stops at the end of the test. */
+function createTestAuthStore(services: DeviceServices): AuthStore {
+  const authStore = createAuthStore(services);
+  authStores.push(authStore);
+
+  return authStore;
 }
 
 export function getSession({ authStore }: TestApp): UserSession {
@@ -64,7 +82,7 @@ export async function createTestApp({
     baseUrl: 'https://api.test',
     adapter: server.adapter,
   });
-  const app = { device, server, services, authStore: createAuthStore(services) };
+  const app = { device, server, services, authStore: createTestAuthStore(services) };
 
   if (user) {
     await signInAs(app, user);
@@ -80,4 +98,20 @@ export async function createTestApp({
   device.setState(deviceSettings);
 
   return app;
+}
+
+export function getOverlayKind({ authStore }: TestApp): AuthOverlayKind | null {
+  return selectOverlayKind(authStore.getState());
+}
+
+/** Replaces the auth store with that of a new process, which has not restored its session yet. */
+export async function restartProcess(app: TestApp): Promise<void> {
+  await stopSyncEngine(app.authStore);
+
+  app.authStore = createTestAuthStore(app.services);
+}
+
+export async function relaunchApp(app: TestApp): Promise<void> {
+  await restartProcess(app);
+  await app.authStore.restoreSession();
 }

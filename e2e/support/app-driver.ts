@@ -16,12 +16,22 @@ export class AppDriver {
     return this.page.evaluate(() => window.fakeDevice.getState());
   }
 
-  async signIn({ email, password }: LoginRequest): Promise<void> {
+  async submitSignIn({ email, password }: LoginRequest): Promise<void> {
     await this.page.getByLabel(/^(Correo|Email)$/).fill(email);
     await this.page.getByLabel(/^(Contraseña|Password)$/).fill(password);
     await this.page.getByRole('button', { name: /^(Entrar|Sign in)$/ }).click();
+  }
+
+  async signIn(request: LoginRequest): Promise<void> {
+    await this.submitSignIn(request);
 
     await expect(this.page.getByRole('tab', { name: /Perfil|Profile/ })).toBeVisible();
+  }
+
+  /** Submits the password of the lock screen, or of an expired session. */
+  async submitPassword(password: string): Promise<void> {
+    await this.page.getByLabel(/^(Contraseña|Password)$/).fill(password);
+    await this.page.keyboard.press('Enter');
   }
 
   /** The day's first download, from the empty Route screen. */

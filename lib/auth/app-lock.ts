@@ -53,6 +53,8 @@ export function watchAppLock(runtime: AuthRuntime): Unsubscribe {
     checkExpiry(runtime);
   });
 
+  // The background task can have opened the session long before the screens mount.
+  checkExpiry(runtime);
   const intervalId = setInterval(() => checkExpiry(runtime), EXPIRY_CHECK_INTERVAL_MS);
 
   return () => {

@@ -27,13 +27,24 @@ function handleStateChange({ session, credentials }: AuthState, previousState: A
   }
 }
 
+// The system can launch the app in the background while the secure store is still unreadable.
+function retryRestoreOnForeground(runtime: AuthRuntime): Unsubscribe {
+  return runtime.services.lifecycle.watchState((lifecycleState) => {
+    if (lifecycleState === 'active' && runtime.store.getState().status === 'storage_unavailable') {
+      restoreSession(runtime).catch(logError);
+    }
+  });
+}
+
 /** Called when the screens mount. The returned function closes the session. */
 function startApp(runtime: AuthRuntime): Unsubscribe {
-  const stopWatching = watchAppLock(runtime);
+  const stopWatchingLock = watchAppLock(runtime);
+  const stopRetryingRestore = retryRestoreOnForeground(runtime);
   restoreSession(runtime).catch(logError);
 
   return () => {
-    stopWatching();
+    stopWatchingLock();
+    stopRetryingRestore();
     runtime.sessionMutex.runExclusive(() => closeSession(runtime, 'starting')).catch(logError);
   };
 }

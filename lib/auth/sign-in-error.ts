@@ -1,7 +1,12 @@
 import type { OfflineRefusal } from './credentials';
 
 export type SignInErrorCode =
-  OfflineRefusal | 'wrong_credentials' | 'account_disabled' | 'too_many_attempts' | 'server_error';
+  | OfflineRefusal
+  | 'wrong_credentials'
+  | 'account_disabled'
+  | 'too_many_attempts'
+  | 'still_offline'
+  | 'server_error';
 
 export class SignInError extends Error {
   override readonly name = 'SignInError';

@@ -74,11 +74,16 @@ async function recoverFromApiError(
     throw new SignInError(refusal);
   }
 
-  const account = await findAccountByEmail(runtime.services.preferences, request.email);
+  const isServerFault = error.kind === 'server_unavailable' || error.kind === 'rejected';
 
   // A user who asks to sign in again is already working offline, and needs a token.
-  if (!account || selectOverlayKind(runtime.store.getState()) === 'sign_in_requested') {
-    const isServerFault = error.kind === 'server_unavailable' || error.kind === 'rejected';
+  if (selectOverlayKind(runtime.store.getState()) === 'sign_in_requested') {
+    throw new SignInError(isServerFault ? 'server_error' : 'still_offline');
+  }
+
+  const account = await findAccountByEmail(runtime.services.preferences, request.email);
+
+  if (!account) {
     throw new SignInError(isServerFault ? 'server_error' : 'no_connection');
   }
 

@@ -5,6 +5,9 @@ import type { DeviceServices } from '@/lib/device/services';
 
 const KEY_BYTE_COUNT = 32;
 
+// SQLCipher reports a wrong key as SQLITE_NOTADB.
+const WRONG_KEY_MESSAGE = 'file is not a database';
+
 export function getDatabaseName(userId: string): string {
   return `user-${userId}.db`;
 }
@@ -29,8 +32,8 @@ async function getOrCreateKey(services: DeviceServices, userId: string): Promise
 }
 
 /**
- * Resolves to null when the database exists and its key does not, as after a restore to another
- * phone. Rejects when the secure store cannot be read.
+ * Resolves to null when the database exists and its key is absent or does not decrypt it, as after
+ * a restore to another phone. Rejects when the secure store cannot be read.
  */
 export async function openUserDatabase(
   services: DeviceServices,
@@ -42,5 +45,15 @@ export async function openUserDatabase(
     return null;
   }
 
-  return openDatabase(await services.databases.openDatabase(getDatabaseName(userId), keyHex));
+  try {
+    const connection = await services.databases.openDatabase(getDatabaseName(userId), keyHex);
+
+    return await openDatabase(connection);
+  } catch (error) {
+    if (String(error).includes(WRONG_KEY_MESSAGE)) {
+      return null;
+    }
+
+    throw error;
+  }
 }

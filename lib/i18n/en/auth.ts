@@ -22,6 +22,7 @@ export const auth: typeof es.auth = {
     wrong_password: 'Wrong password.',
     account_disabled: 'Account disabled. Talk to your supervisor.',
     no_connection: 'No connection (offline sign-in only if a session was cached within 72 h).',
+    still_offline: 'Still no connection. You can keep working and try again later.',
     clock_set_back: "The phone's date was set back. Correct it or find signal to sign in.",
     offline_attempts_exceeded: 'Too many offline attempts. Find signal to sign in.',
     too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',

@@ -21,6 +21,7 @@ export const auth = {
     account_disabled: 'Cuenta desactivada. Habla con tu supervisor.',
     no_connection:
       'Sin conexión. Solo puedes entrar sin señal si iniciaste sesión aquí en las últimas 72 h.',
+    still_offline: 'Sigues sin conexión. Puedes seguir trabajando e intentarlo más tarde.',
     clock_set_back: 'La fecha del teléfono se atrasó. Corrígela o busca señal para entrar.',
     offline_attempts_exceeded: 'Demasiados intentos sin conexión. Busca señal para entrar.',
     too_many_attempts: 'Demasiados intentos. Espera unos minutos y vuelve a intentar.',
@@ -50,7 +51,7 @@ export const auth = {
     submit: 'Entrar',
   },
   signInRequired: {
-    message: 'Entraste sin conexión. Los envíos están en pausa.',
+    message: 'Entraste sin conexión. Nada se envía ni se descarga.',
     action: 'Iniciar sesión',
   },
   biometrics: {
