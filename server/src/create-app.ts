@@ -29,8 +29,11 @@ export async function createApp(config: Config): Promise<NestExpressApplication>
   if (config.CORS_ORIGINS.length > 0) {
     app.enableCors({ origin: config.CORS_ORIGINS });
   }
-  app.use(logRequest, forbidCaching, compression());
+  app.use(logRequest, forbidCaching);
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+
+  // Only GET responses are large enough to gain from compression.
+  app.getHttpAdapter().getInstance().get('/*path', compression());
 
   // The level is set last to skip Nest's start-up line for each module and route.
   await app.init();

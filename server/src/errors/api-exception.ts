@@ -37,10 +37,7 @@ export const API_ERRORS = {
 export type ApiErrorCode = keyof typeof API_ERRORS;
 
 export class ApiException extends HttpException {
-  constructor(
-    readonly code: ApiErrorCode,
-    message = API_ERRORS[code].message,
-  ) {
+  constructor(code: ApiErrorCode, message = API_ERRORS[code].message) {
     super({ code, message }, API_ERRORS[code].status);
   }
 }
