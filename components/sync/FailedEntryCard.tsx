@@ -11,8 +11,8 @@ import { useTranslation } from '@/hooks/translation';
 import type { QueueEntry } from '@/lib/db/queue-view';
 import { getFailureMessage } from '@/lib/i18n/error-message';
 
-import { getEntryTitle } from './entry-title';
 import { QueueEntryRow } from './QueueEntryRow';
+import { getEntryTitle } from './entry-title';
 
 export function FailedEntryCard({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation();

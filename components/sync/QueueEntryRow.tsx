@@ -1,17 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { OUTCOME_STYLES } from '@/components/outcome-styles';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
+import { OUTCOME_STYLES } from '@/components/outcome-styles';
 import { ListRow } from '@/components/ui/ListRow';
 import { IconTile, TILE_SIZE } from '@/components/ui/Tile';
+import { spacing } from '@/constants/spacing';
 import { useSession } from '@/context/session';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { QueueEntry } from '@/lib/db/queue-view';
 import { getLocalDate, getLocalTime } from '@/lib/domain/dates';
 import type { Translator } from '@/lib/i18n/translator';
 
-import { getEntryTitle } from './entry-title';
 import { SyncStateChip } from './SyncStateChip';
+import { getEntryTitle } from './entry-title';
 
 const BYTES_PER_KB = 1000;
 
@@ -44,22 +47,36 @@ function getDetail(entry: QueueEntry, timeZone: string, { t, formatDateTime }: T
     : formatDateTime(entry.createdAt, timeZone);
 }
 
-export function QueueEntryRow({ entry, isPadded }: { entry: QueueEntry; isPadded?: boolean }) {
-  const translator = useTranslation();
-  const { user } = useSession();
-
-  return (
-    <ListRow
-      accessible
-      title={getEntryTitle(entry, translator.t)}
-      subtitle={`${entry.borrowerName} · ${getDetail(entry, user.timeZone, translator)}`}
-      leading={<EntryTile entry={entry} />}
-      trailing={<SyncStateChip syncState={entry.syncState} />}
-      isPadded={isPadded}
-    />
-  );
+interface QueueEntryRowProps {
+  entry: QueueEntry;
+  isPadded?: boolean;
 }
 
+export const QueueEntryRow = memo(function QueueEntryRow({
+  entry,
+  isPadded = true,
+}: QueueEntryRowProps) {
+  const translator = useTranslation();
+  const { user } = useSession();
+  const isNarrow = useIsNarrowWindow();
+  const chip = <SyncStateChip syncState={entry.syncState} />;
+
+  return (
+    <View accessible style={isPadded && styles.padded}>
+      <ListRow
+        title={getEntryTitle(entry, translator.t)}
+        subtitle={`${entry.borrowerName} · ${getDetail(entry, user.timeZone, translator)}`}
+        leading={<EntryTile entry={entry} />}
+        trailing={!isNarrow && chip}
+        isPadded={false}
+      />
+      {isNarrow && <View style={styles.chipLine}>{chip}</View>}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
+  padded: { paddingVertical: spacing.md },
   thumbnail: { width: TILE_SIZE },
+  chipLine: { alignItems: 'flex-start', marginLeft: TILE_SIZE + spacing.md, marginTop: spacing.sm },
 });

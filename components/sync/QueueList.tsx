@@ -1,5 +1,6 @@
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
+import { CardCell } from '@/components/ui/CardCell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { screenContentStyle } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -9,7 +10,7 @@ import { useTranslation } from '@/hooks/translation';
 import type { QueueEntry } from '@/lib/db/queue-view';
 
 import { FailedEntryCard } from './FailedEntryCard';
-import { QueueEntryCell } from './QueueEntryCell';
+import { QueueEntryRow } from './QueueEntryRow';
 import { QueueSummaryCard } from './QueueSummaryCard';
 
 function createSections(entries: QueueEntry[], isOnline: boolean) {
@@ -65,11 +66,9 @@ export function QueueList({ entries }: { entries: QueueEntry[] }) {
         item.syncState === 'failed' ? (
           <FailedEntryCard entry={item} />
         ) : (
-          <QueueEntryCell
-            entry={item}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
-          />
+          <CardCell isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <QueueEntryRow entry={item} />
+          </CardCell>
         )
       }
     />

@@ -101,7 +101,7 @@ it('shows when a waiting item is retried', async () => {
 
   await advanceTime(31_000);
 
-  expect(await screen.findByText(/Nuevo intento a las 11:22/)).toBeOnTheScreen();
+  expect(await screen.findByText(/reintento 11:22/)).toBeOnTheScreen();
 });
 
 it('offers only a retry for an item that ran out of attempts', async () => {

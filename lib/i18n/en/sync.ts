@@ -63,7 +63,7 @@ export const sync: typeof es.sync = {
   },
   photoUnavailable: '%{name}, unavailable',
   locationTitle: { borrower: 'Borrower location', guarantee: 'Guarantee location' },
-  nextRetry: 'Next attempt at %{time}',
+  nextRetry: 'retry at %{time}',
   attemptsExhausted: 'The server did not respond after %{attemptCount} attempts.',
   discard: {
     action: 'Discard',

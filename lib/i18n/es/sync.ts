@@ -34,7 +34,7 @@ export const sync = {
     },
     waiting: {
       title: { one: '1 pendiente · en espera', other: '%{count} pendientes · en espera' },
-      message: 'El servidor no respondió. Aldaba lo intentará de nuevo.',
+      message: 'El servidor no respondió. Se reintentará solo.',
     },
     failed: {
       title: { one: '1 pendiente sin enviar', other: '%{count} pendientes sin enviar' },
@@ -60,7 +60,7 @@ export const sync = {
   },
   photoUnavailable: '%{name}, no disponible',
   locationTitle: { borrower: 'Ubicación del acreditado', guarantee: 'Ubicación de garantía' },
-  nextRetry: 'Nuevo intento a las %{time}',
+  nextRetry: 'reintento %{time}',
   attemptsExhausted: 'El servidor no respondió después de %{attemptCount} intentos.',
   discard: {
     action: 'Descartar',
