@@ -1,8 +1,8 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { useCallback } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edges } from 'react-native-safe-area-context';
 
 import { colors, shadows, tones } from '@/constants/colors';
 import { radius, SCREEN_GUTTER, spacing } from '@/constants/spacing';
@@ -18,25 +18,32 @@ const APPEARANCES: Record<FeedbackKind, { icon: IconName; color: string; duratio
   error: { icon: 'alert-circle', color: tones.danger.foreground, durationMs: 5000 },
 };
 
+// The library adds the top inset itself, on iOS only.
+const SAFE_AREA_EDGES: Edges = Platform.OS === 'ios' ? [] : ['top'];
+
 // Without the second argument, the library never removes a toast.
 const useGluestackToast = createToastHook(View, View);
 
 function Toast({ kind, message }: { kind: FeedbackKind; message: string }) {
   const { icon, color } = APPEARANCES[kind];
+  const { width } = useWindowDimensions();
 
+  // The outer view has no height, so the library's wrapper takes no touch from the header beneath.
   return (
-    <SafeAreaView edges={['top']} style={styles.container}>
-      <Animated.View
-        role="status"
-        entering={FadeInUp}
-        style={[styles.toast, { backgroundColor: color }]}
-      >
-        <Icon name={icon} color={colors.onPrimary} />
-        <AppText variant="message" color={colors.onPrimary} style={styles.message}>
-          {message}
-        </AppText>
-      </Animated.View>
-    </SafeAreaView>
+    <View style={{ width }}>
+      <SafeAreaView edges={SAFE_AREA_EDGES} style={styles.container}>
+        <Animated.View
+          role="status"
+          entering={FadeInUp}
+          style={[styles.toast, { backgroundColor: color }]}
+        >
+          <Icon name={icon} color={colors.onPrimary} />
+          <AppText variant="message" color={colors.onPrimary} style={styles.message}>
+            {message}
+          </AppText>
+        </Animated.View>
+      </SafeAreaView>
+    </View>
   );
 }
 
@@ -62,13 +69,21 @@ export function useShowToast(): (kind: FeedbackKind, message: string) => void {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.md },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: spacing.md,
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
+    minHeight: 56,
     borderRadius: radius.control,
     boxShadow: shadows.floating,
   },
