@@ -75,7 +75,7 @@ export function FixMap({ fix, registeredPoint, registeredPin, capturedPoint }: F
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 170,
+    minHeight: 216,
     overflow: 'hidden',
     backgroundColor: colors.track,
     borderColor: colors.border,

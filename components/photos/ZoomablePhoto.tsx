@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { colors } from '@/constants/colors';
+import { usePhotoLoadFailure } from '@/hooks/photo-load-failure';
 import { usePhotoSource, type PhotoReference } from '@/hooks/photos';
-import { useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
 
 import { ViewerNotice } from './ViewerNotice';
@@ -15,14 +15,12 @@ const MAX_ZOOM_SCALE = 4;
 export function ZoomablePhoto({ photo, label }: { photo: PhotoReference; label: string }) {
   const { t } = useTranslation();
   const source = usePhotoSource(photo, 'original');
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const { isOnline, hasFailed, recordFailure, clearFailure } = usePhotoLoadFailure();
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  // A failure holds only for the connectivity in which it happened, so a reconnect loads again.
-  const [failure, setFailure] = useState<{ isOnline: boolean } | null>(null);
 
-  if (failure?.isOnline === isOnline) {
-    return <ViewerNotice kind={isOnline ? 'failed' : 'offline'} onRetry={() => setFailure(null)} />;
+  if (hasFailed) {
+    return <ViewerNotice kind={isOnline ? 'failed' : 'offline'} onRetry={clearFailure} />;
   }
 
   return (
@@ -46,9 +44,9 @@ export function ZoomablePhoto({ photo, label }: { photo: PhotoReference; label: 
           accessibilityLabel={label}
           onLoad={({ source: { width, height } }) => {
             setAspectRatio(width / height);
-            setFailure(null);
+            clearFailure();
           }}
-          onError={() => setFailure({ isOnline })}
+          onError={recordFailure}
           style={fitContainer(aspectRatio ?? 1, frameSize)}
         />
       </ResumableZoom>

@@ -14,6 +14,8 @@ import { zProcedureOutcome } from '@/lib/api/generated/zod.gen';
 
 // Above this scale "incorrecto" no longer fits in a third of a narrow screen.
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+// Wraps a long label before it reaches the border of its tile.
+const MAX_LABEL_WIDTH = 88;
 
 interface OutcomePickerProps {
   value: ProcedureOutcome | null;
@@ -25,7 +27,8 @@ interface OutcomePickerProps {
 
 export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomePickerProps) {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = fontScale > MAX_THREE_COLUMN_FONT_SCALE;
 
   return (
     <View>
@@ -58,7 +61,7 @@ export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomeP
               <AppText
                 variant="control"
                 color={isSelected ? colors.onPrimary : colors.text}
-                style={styles.label}
+                style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}
               >
                 {t(`terms.outcome.${outcome}`)}
               </AppText>
@@ -95,5 +98,5 @@ const styles = StyleSheet.create({
   wide: { flexBasis: '45%' },
   invalid: { borderColor: tones.danger.foreground },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { paddingHorizontal: 2, textAlign: 'center' },
+  label: { textAlign: 'center' },
 });
