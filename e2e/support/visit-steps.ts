@@ -16,7 +16,7 @@ export async function openVisit(
   await assignRoute(collector, [credit]);
   await app.signIn(collector);
   await app.downloadRoute();
-  await app.page.getByRole('button', { name: credit.borrowerName }).click();
+  await app.page.getByText(credit.borrowerName).click();
 }
 
 export async function startProcedure(page: Page, outcomeName: string): Promise<void> {
