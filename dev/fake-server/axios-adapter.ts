@@ -12,20 +12,23 @@ import { parseRequest } from './parse-request';
 /** Resolves after `delayMs`, unless the request times out or is aborted first. */
 function waitForResponse(config: InternalAxiosRequestConfig, delayMs: number): Promise<void> {
   const timeoutMs = config.timeout || Infinity;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelRequest: (() => void) | undefined;
 
-  return new Promise((resolve, reject) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
+  const response = new Promise<void>((resolve, reject) => {
+    cancelRequest = () => reject(new CanceledError());
+    config.signal?.addEventListener?.('abort', cancelRequest);
 
     if (delayMs < timeoutMs) {
       timer = setTimeout(resolve, delayMs);
     } else if (timeoutMs < Infinity) {
       timer = setTimeout(() => reject(new AxiosError('Timeout', AxiosError.ETIMEDOUT)), timeoutMs);
     }
+  });
 
-    config.signal?.addEventListener?.('abort', () => {
-      clearTimeout(timer);
-      reject(new CanceledError());
-    });
+  return response.finally(() => {
+    clearTimeout(timer);
+    config.signal?.removeEventListener?.('abort', cancelRequest);
   });
 }
 
