@@ -1,12 +1,11 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/spacing';
+import { usePhotoLoadFailure } from '@/hooks/photo-load-failure';
 import { usePhotoSource, type PhotoReference } from '@/hooks/photos';
-import { useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
 import type { PhotoTag } from '@/lib/api/generated';
 
@@ -19,10 +18,7 @@ interface PhotoThumbnailProps {
 export function PhotoThumbnail({ photo, style }: PhotoThumbnailProps) {
   const { t } = useTranslation();
   const source = usePhotoSource(photo, 'thumbnail');
-  const isOnline = useSyncStatus((status) => status.isOnline);
-  // A failure holds only for the connectivity in which it happened, so a reconnect loads again.
-  const [failure, setFailure] = useState<{ isOnline: boolean } | null>(null);
-  const hasFailed = failure?.isOnline === isOnline;
+  const { hasFailed, recordFailure, clearFailure } = usePhotoLoadFailure();
   const name = t(`sync.photoTitle.${photo.tag}`);
 
   return (
@@ -43,8 +39,8 @@ export function PhotoThumbnail({ photo, style }: PhotoThumbnailProps) {
           cachePolicy="memory"
           contentFit="cover"
           accessibilityLabel=""
-          onLoad={() => setFailure(null)}
-          onError={() => setFailure({ isOnline })}
+          onLoad={clearFailure}
+          onError={recordFailure}
           style={StyleSheet.absoluteFill}
         />
       )}

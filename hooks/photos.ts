@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
 
-import { useServices } from '@/context/services';
 import { useSession } from '@/context/session';
 import type { PhotoSize } from '@/lib/api/client';
-import { addPhoto, deletePhoto, getPhoto, type NewPhoto } from '@/lib/db/photos';
+import { deletePhoto, getPhoto } from '@/lib/db/photos';
 import { createQueryKey } from '@/lib/db/query-client';
 
 import { useSaveMutation } from './save-mutation';
@@ -36,15 +35,6 @@ export function usePhotoSource(
   }
 
   return remoteUrl === null ? null : api.getPhotoSource(remoteUrl, size);
-}
-
-export function useAddPhotoMutation() {
-  const session = useSession();
-  const { random } = useServices();
-
-  return useSaveMutation((photo: Omit<NewPhoto, 'id'>) =>
-    addPhoto(session, { ...photo, id: random.createUuid() }),
-  );
 }
 
 export function useDeletePhotoMutation() {

@@ -46,7 +46,7 @@ export function buildCompany(overrides: Partial<Company> = {}): Company {
 }
 
 /** The address is 40 m from the fake device's default position. */
-export function buildBorrower(overrides: Partial<Borrower> = {}): Borrower {
+function buildBorrower(overrides: Partial<Borrower> = {}): Borrower {
   return {
     id: randomUUID(),
     fullName: 'Lucía Herrera Campos',

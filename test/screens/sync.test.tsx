@@ -96,6 +96,14 @@ it.each([
   expect(await screen.findByText(summary)).toBeOnTheScreen();
 });
 
+it('says that the queue is paused until sign-in', async () => {
+  const app = await renderAfterSave({ isOnline: false });
+
+  await act(() => getSession(app).syncEngine.pause());
+
+  expect(await screen.findByText('1 pendiente · en pausa')).toBeOnTheScreen();
+});
+
 it('shows when a waiting item is retried', async () => {
   await renderAfterSave({ fault: 500 });
 
