@@ -108,11 +108,11 @@ export function createApiClient(options: ApiClientOptions) {
     reassignVisit: (visitId: string, request: ReassignRequest) =>
       sendPost(`/visits/${encodeURIComponent(visitId)}/reassign`, request, schemas.zReassignment),
 
-    getTeamSummary: (date: string) =>
-      sendRequest({ url: '/collectors/summary', params: { date } }, schemas.zTeamSummary),
+    getTeamSummary: (date: string, signal?: AbortSignal) =>
+      sendRequest({ url: '/collectors/summary', params: { date }, signal }, schemas.zTeamSummary),
 
-    listFlaggedProcedures: (params: ListFlaggedProceduresData['query']) =>
-      sendRequest({ url: '/procedures/flagged', params }, schemas.zFlaggedProcedurePage),
+    listFlaggedProcedures: (params: ListFlaggedProceduresData['query'], signal?: AbortSignal) =>
+      sendRequest({ url: '/procedures/flagged', params, signal }, schemas.zFlaggedProcedurePage),
 
     reviewProcedure: (procedureId: string) =>
       sendPost(

@@ -12,6 +12,7 @@ import {
   photos,
   products,
   queueItems,
+  reviewItems,
   routes,
   visits,
 } from './schema';
@@ -64,6 +65,7 @@ export async function purgeExpiredData(
     await deleteExpiredRoutes(db, cutoff);
     await deleteUnusedPortfolio(db);
     await db.delete(cachedResponses).where(lte(cachedResponses.fetchedAt, cutoff));
+    await db.delete(reviewItems).where(lte(reviewItems.routeEndsAt, cutoff));
 
     markChanged('routes', 'credits', 'queue', 'cachedResponses');
   });
