@@ -34,3 +34,7 @@ export async function updateDevice(
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
+
+export async function selectTab(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
