@@ -8,3 +8,6 @@ export const mapColors = {
 } as const;
 
 export const DASHED_LINE = { width: 2.5, pattern: [6, 6] };
+
+/** Above every pin: the user usually stands at an address, whose pin would hide the position. */
+export const POSITION_Z_INDEX = 10_000;

@@ -2,7 +2,7 @@ import { CollectorMap } from '@/components/map/CollectorMap';
 import { DayHeader } from '@/components/route/DayHeader';
 import { NoRouteState } from '@/components/route/NoRouteState';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen, ScreenContent } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/clock';
 import { useRouteQuery } from '@/hooks/routes';
 import { useTranslation } from '@/hooks/translation';
@@ -20,11 +20,7 @@ export default function MapScreen() {
     <Screen>
       <DayHeader title={t('map.title')} date={today} />
       <QueryContent query={routeQuery}>
-        {() => (
-          <ScreenContent>
-            <NoRouteState key={today} date={today} />
-          </ScreenContent>
-        )}
+        {() => <NoRouteState key={today} date={today} />}
       </QueryContent>
     </Screen>
   );

@@ -34,6 +34,7 @@ export function AccountTab({ detail: { credit, statementLines } }: { detail: Cre
 
   return (
     <FlatList
+      focusable
       data={[...statementLines].reverse()}
       renderItem={({ item, index }) => (
         <CardCell isFirst={index === 0} isLast={index === statementLines.length - 1}>

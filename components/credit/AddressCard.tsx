@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { DaysPastDueChip, VisitStatusChip } from '@/components/route/VisitChips';
+import { VisitHeading } from '@/components/route/VisitHeading';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/Chip';
-import { ListRow } from '@/components/ui/ListRow';
 import { IconTile } from '@/components/ui/Tile';
 import { useIsNarrowWindow } from '@/hooks/window';
 import type { CreditDetail } from '@/lib/db/credits';
@@ -28,12 +28,11 @@ export function AddressCard({
 
   return (
     <Card>
-      <ListRow
-        isPadded={false}
+      <VisitHeading
+        tile={<IconTile icon="location" />}
         title={street}
         subtitle={locality}
-        leading={<IconTile icon="location" />}
-        trailing={!isNarrow && statusChip}
+        chip={!isNarrow && statusChip}
       />
       <ChipRow>
         {isNarrow && statusChip}

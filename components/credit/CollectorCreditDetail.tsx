@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { useIsRouteClosed } from '@/hooks/clock';
+import { useReadOnlyReason } from '@/hooks/read-only-reason';
 import { useTranslation } from '@/hooks/translation';
 import type { CreditDetail } from '@/lib/db/credits';
 
@@ -13,10 +13,9 @@ import { ProcedureButton, SecondaryVisitActions } from './VisitActions';
 export function CollectorCreditDetail({ detail }: { detail: CreditDetail }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { route, visit, borrower, hasDraft } = detail;
-  const isClosed = useIsRouteClosed(route);
-  const isReassigned = visit.status === 'reassigned';
-  const isReadOnly = isClosed || isReassigned;
+  const { visit, borrower, hasDraft } = detail;
+  const readOnlyReason = useReadOnlyReason(detail);
+  const isReadOnly = readOnlyReason !== null;
 
   function locateGuarantee(guaranteeId: string): void {
     router.navigate(`/visit/${visit.id}/geolocate?guaranteeId=${guaranteeId}`);
@@ -34,7 +33,7 @@ export function CollectorCreditDetail({ detail }: { detail: CreditDetail }) {
           <Banner
             tone="warning"
             icon="lock-closed"
-            message={t(isReassigned ? 'credit.reassigned' : 'route.closed')}
+            message={t(readOnlyReason === 'closed' ? 'route.closed' : 'credit.reassigned')}
           />
         ) : (
           <SecondaryVisitActions visitId={visit.id} />

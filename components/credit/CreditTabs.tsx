@@ -17,10 +17,16 @@ interface CreditTabsProps {
   detail: CreditDetail;
   distanceChip?: ReactNode;
   onLocateGuarantee?: (guaranteeId: string) => void;
+  onOpenProcedure?: (procedureId: string) => void;
 }
 
 /** The content of Credit Detail. With `detail` alone it is read-only. */
-export function CreditTabs({ detail, distanceChip, onLocateGuarantee }: CreditTabsProps) {
+export function CreditTabs({
+  detail,
+  distanceChip,
+  onLocateGuarantee,
+  onOpenProcedure,
+}: CreditTabsProps) {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('info');
 
@@ -37,7 +43,7 @@ export function CreditTabs({ detail, distanceChip, onLocateGuarantee }: CreditTa
       </View>
       {tabName === 'info' && <InfoTab detail={detail} distanceChip={distanceChip} />}
       {tabName === 'account' && <AccountTab detail={detail} />}
-      {tabName === 'history' && <HistoryTab detail={detail} />}
+      {tabName === 'history' && <HistoryTab detail={detail} onOpenProcedure={onOpenProcedure} />}
       {tabName === 'guarantees' && (
         <GuaranteesTab guarantees={detail.guarantees} onLocate={onLocateGuarantee} />
       )}

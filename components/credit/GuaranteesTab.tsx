@@ -22,7 +22,7 @@ export function GuaranteesTab({ guarantees, onLocate }: GuaranteesTabProps) {
   const { t } = useTranslation();
 
   return (
-    <ScreenContent>
+    <ScreenContent focusable>
       {guarantees.length === 0 && (
         <EmptyState
           icon="shield-outline"

@@ -8,18 +8,25 @@ import type { CreditDetail } from '@/lib/db/credits';
 
 import { ProcedureCard } from './ProcedureCard';
 
-export function HistoryTab({ detail }: { detail: CreditDetail }) {
+interface HistoryTabProps {
+  detail: CreditDetail;
+  onOpenProcedure?: (procedureId: string) => void;
+}
+
+export function HistoryTab({ detail, onOpenProcedure }: HistoryTabProps) {
   const { t } = useTranslation();
   const followUp = usePromiseFollowUp(detail);
 
   return (
     <FlatList
+      focusable
       data={detail.procedures}
       renderItem={({ item }) => (
         <ProcedureCard
           procedure={item}
           isOfCurrentVisit={item.visitId === detail.visit.id}
           followUp={followUp?.procedureId === item.id ? followUp : null}
+          onOpen={onOpenProcedure}
         />
       )}
       ListEmptyComponent={

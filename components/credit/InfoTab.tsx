@@ -22,7 +22,7 @@ export function InfoTab({ detail, distanceChip }: InfoTabProps) {
   const { borrower, credit } = detail;
 
   return (
-    <ScreenContent>
+    <ScreenContent focusable>
       <AddressCard detail={detail} distanceChip={distanceChip} />
       {followUp && <PromiseBanner followUp={followUp} />}
       <RowGroup>

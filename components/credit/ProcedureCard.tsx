@@ -5,8 +5,10 @@ import { SyncStateChip } from '@/components/sync/SyncStateChip';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { IconTile } from '@/components/ui/Tile';
+import { spacing } from '@/constants/spacing';
 import { useSession } from '@/context/session';
 import { useTranslation } from '@/hooks/translation';
 import type { StoredProcedure } from '@/lib/db/procedures';
@@ -24,9 +26,15 @@ interface ProcedureCardProps {
   isOfCurrentVisit: boolean;
   /** Present when the procedure is the credit's latest promise. */
   followUp: PromiseFollowUp | null;
+  onOpen?: (procedureId: string) => void;
 }
 
-export function ProcedureCard({ procedure, isOfCurrentVisit, followUp }: ProcedureCardProps) {
+export function ProcedureCard({
+  procedure,
+  isOfCurrentVisit,
+  followUp,
+  onOpen,
+}: ProcedureCardProps) {
   const { t, formatDate, formatDateTime } = useTranslation();
   const { user } = useSession();
   const { outcome, contactPerson, notes, promiseCents, promiseDate, offer, photos, syncState } =
@@ -35,6 +43,7 @@ export function ProcedureCard({ procedure, isOfCurrentVisit, followUp }: Procedu
   const author =
     procedure.collectorId === user.id ? t('credit.history.self') : procedure.collectorName;
   const isSynced = syncState === 'synced';
+  const syncChip = (isOfCurrentVisit || !isSynced) && <SyncStateChip syncState={syncState} />;
   const unsyncedPhotoCount = photos.filter((photo) => photo.syncState !== 'synced').length;
 
   return (
@@ -44,7 +53,9 @@ export function ProcedureCard({ procedure, isOfCurrentVisit, followUp }: Procedu
         title={t(`terms.outcome.${outcome}`)}
         subtitle={`${formatDateTime(procedure.createdAt, user.timeZone)} · ${author}`}
         leading={<IconTile {...OUTCOME_STYLES[outcome]} />}
-        trailing={(isOfCurrentVisit || !isSynced) && <SyncStateChip syncState={syncState} />}
+        trailing={onOpen ? <Icon name="chevron-forward" /> : syncChip}
+        hitSlop={spacing.md}
+        onPress={onOpen && (() => onOpen(procedure.id))}
       />
       {(notes !== '' || contactPerson !== null) && (
         <View>

@@ -1,29 +1,19 @@
-import { useRouter } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoThumbnail } from '@/components/PhotoThumbnail';
-import { Touchable } from '@/components/ui/Touchable';
+import { PhotoButton } from '@/components/photos/PhotoButton';
 import { spacing } from '@/constants/spacing';
-import { useTranslation } from '@/hooks/translation';
-import type { StoredPhoto } from '@/lib/db/photos';
 
-export function ProcedurePhotos({ photos }: { photos: StoredPhoto[] }) {
-  const { t } = useTranslation();
-  const router = useRouter();
+interface ProcedurePhotosProps {
+  photos: ComponentProps<typeof PhotoButton>['photo'][];
+  photoSize?: number;
+}
 
+export function ProcedurePhotos({ photos, photoSize = 64 }: ProcedurePhotosProps) {
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <Touchable
-          key={photo.id}
-          aria-label={t('credit.history.openPhoto', {
-            number: index + 1,
-            tag: t(`terms.photoTag.${photo.tag}`),
-          })}
-          onPress={() => router.navigate(`/photo/${photo.id}`)}
-        >
-          <PhotoThumbnail photo={photo} style={styles.thumbnail} />
-        </Touchable>
+        <PhotoButton key={photo.id} photo={photo} number={index + 1} style={{ width: photoSize }} />
       ))}
     </View>
   );
@@ -31,5 +21,4 @@ export function ProcedurePhotos({ photos }: { photos: StoredPhoto[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  thumbnail: { width: 64 },
 });

@@ -48,5 +48,5 @@ export function ProcedureButton({ visitId, hasDraft }: { visitId: string; hasDra
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

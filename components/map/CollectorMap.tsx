@@ -12,6 +12,7 @@ export function CollectorMap({ view }: { view: RouteView }) {
   const insets = useSafeAreaInsets();
   const location = useLiveLocation();
   const position = useLastPosition(location);
+  const isAccessLimited = location.access !== null && location.access !== 'granted';
 
   return (
     <RouteMap
@@ -19,7 +20,7 @@ export function CollectorMap({ view }: { view: RouteView }) {
       userFix={location.fix}
       position={position}
       topInset={insets.top}
-      banner={<LocationAccessBanner location={location} />}
+      banner={isAccessLimited && <LocationAccessBanner location={location} />}
     />
   );
 }

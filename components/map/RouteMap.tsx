@@ -7,12 +7,14 @@ import { ScreenContent } from '@/components/ui/Screen';
 import { SCREEN_GUTTER, spacing } from '@/constants/spacing';
 import { useServices } from '@/context/services';
 import { useTranslation } from '@/hooks/translation';
+import { useIsShortWindow } from '@/hooks/window';
 import type { RouteView } from '@/lib/db/route-view';
 import type { LocationFix, MapHandle } from '@/lib/device/services';
 import type { GeoPoint } from '@/lib/domain/distance';
 
 import { MapLegend } from './MapLegend';
 import { NextVisitCard } from './NextVisitCard';
+import { limitInsets } from './map-insets';
 import { useRouteMarkers } from './route-markers';
 
 interface RouteMapProps {
@@ -22,6 +24,7 @@ interface RouteMapProps {
   position?: GeoPoint | null;
   /** The height of the status bar when the map is drawn behind it. */
   topInset?: number;
+  /** On a short screen it replaces the legend. */
   banner?: ReactNode;
 }
 
@@ -30,6 +33,8 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
   const { MapView } = useServices();
   const markers = useRouteMarkers(view);
   const mapRef = useRef<MapHandle>(null);
+  const isShort = useIsShortWindow();
+  const [mapHeight, setMapHeight] = useState(0);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
 
@@ -51,19 +56,22 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
   }
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+    >
       <MapView
         ref={mapRef}
         markers={markers}
         initialPoints={routePoints}
         userFix={userFix}
-        insets={{ top: topHeight, bottom: bottomHeight }}
+        insets={limitInsets({ top: topHeight, bottom: bottomHeight }, mapHeight)}
       />
       <View
         style={[styles.overlay, styles.top, { paddingTop }]}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        <MapLegend view={view} />
+        {!(isShort && banner) && <MapLegend view={view} />}
         {banner}
       </View>
       <View style={[styles.buttons, { top: topHeight + spacing.md }]}>

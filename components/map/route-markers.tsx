@@ -3,21 +3,13 @@ import { useMemo } from 'react';
 import { useOpenVisit } from '@/hooks/open-visit';
 import { useTranslation } from '@/hooks/translation';
 import { useSortedVisits } from '@/hooks/visit-sort';
-import type { VisitStatus } from '@/lib/api/generated';
 import type { RouteView } from '@/lib/db/route-view';
 import type { MapMarker } from '@/lib/device/services';
 
 import { RaisedGuaranteePin, VisitPin } from './Pin';
 
-// Where pins overlap, the one that still needs a visit is on top.
-const Z_INDEXES: Record<VisitStatus | 'guarantee' | 'next', number> = {
-  guarantee: 1,
-  reassigned: 2,
-  visited: 3,
-  not_located: 3,
-  pending: 4,
-  next: 5,
-};
+// Where pins overlap, the pending visit that comes first is on top.
+const Z_INDEXES = { guarantee: 1, finishedVisit: 2, lastPendingVisit: 3 };
 
 export function useRouteMarkers(view: RouteView): MapMarker[] {
   const { t } = useTranslation();
@@ -29,6 +21,7 @@ export function useRouteMarkers(view: RouteView): MapMarker[] {
     const visitMarkers = sortedVisits.flatMap(({ visit, number }) => {
       const { id, point, status, borrower } = visit;
       const isNext = id === nextVisit?.visit.id;
+      const pendingZIndex = Z_INDEXES.lastPendingVisit + sortedVisits.length - number;
 
       if (!point) {
         return [];
@@ -44,7 +37,7 @@ export function useRouteMarkers(view: RouteView): MapMarker[] {
         }),
         content: <VisitPin status={status} number={number} isLarge={isNext} />,
         appearanceKey: `${status}:${number}:${isNext}`,
-        zIndex: Z_INDEXES[isNext ? 'next' : status],
+        zIndex: status === 'pending' ? pendingZIndex : Z_INDEXES.finishedVisit,
         onPress: () => openVisit(id),
       };
     });

@@ -54,7 +54,8 @@ export function DownloadedRoute({ view }: { view: RouteView }) {
         header={header}
         sortButton={sortButton}
         sortNotice={<SortNotice sort={visitSort} />}
-        isRefreshing={isRefreshing}
+        // The download button shows the progress of a pull too.
+        isRefreshing={false}
         onRefresh={refreshRoute}
       />
       {isSortSheetOpen && (

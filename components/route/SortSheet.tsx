@@ -17,7 +17,7 @@ const SORT_OPTIONS: { kind: VisitSort['kind']; icon: IconName }[] = [
   { kind: 'assigned', icon: 'list' },
   { kind: 'shortest_path', icon: 'navigate' },
   { kind: 'most_overdue', icon: 'time' },
-  { kind: 'largest_balance', icon: 'cash' },
+  { kind: 'largest_balance', icon: 'wallet' },
 ];
 
 interface SortSheetProps {

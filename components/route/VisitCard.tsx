@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PromiseChip } from '@/components/credit/PromiseFollowUp';
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextTile } from '@/components/ui/Tile';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/spacing';
 import { fonts } from '@/constants/typography';
 import { useTranslation } from '@/hooks/translation';
@@ -16,6 +17,7 @@ import { formatMoney } from '@/lib/domain/money';
 import { getPromiseFollowUp } from '@/lib/domain/promise-follow-up';
 
 import { DaysPastDueChip, VisitStatusChip } from './VisitChips';
+import { VisitHeading } from './VisitHeading';
 import { formatVisitAddress } from './visit-address';
 
 interface VisitCardProps {
@@ -25,6 +27,7 @@ interface VisitCardProps {
   today: string;
   position: GeoPoint | null;
   onOpen: (visitId: string) => void;
+  renderFooter?: (visit: VisitSummary) => ReactNode;
 }
 
 export const VisitCard = memo(function VisitCard({
@@ -34,47 +37,58 @@ export const VisitCard = memo(function VisitCard({
   today,
   position,
   onOpen,
+  renderFooter,
 }: VisitCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const { borrower, credit, latestPromise } = visit;
-  const statusChip = <VisitStatusChip status={visit.status} />;
 
+  const statusChip = <VisitStatusChip status={visit.status} />;
+  const detailChips = (
+    <ChipRow>
+      <DaysPastDueChip dayCount={credit.daysPastDue} />
+      {latestPromise && <PromiseChip followUp={getPromiseFollowUp(latestPromise, visit, today)} />}
+      {visit.hasDraft && <Chip tone="info" icon="create" label={t('route.card.draft')} />}
+      {visit.notice === 'received' && <Chip tone="info" label={t('route.card.received')} />}
+    </ChipRow>
+  );
+
+  // A narrow card moves each group of chips one row down, so that the name keeps its width.
   return (
-    <Card onPress={() => onOpen(visit.id)} style={styles.card}>
-      <View style={styles.heading}>
-        <TextTile text={String(number)} tone={isNext ? 'primary' : 'neutral'} />
-        <View style={styles.fill}>
-          <View style={styles.nameRow}>
-            <AppText variant="item" style={styles.name}>
-              {borrower.fullName}
-            </AppText>
-            {!isNarrow && statusChip}
+    <Card style={styles.card}>
+      <Touchable onPress={() => onOpen(visit.id)} style={styles.content}>
+        <VisitHeading
+          tile={<TextTile text={String(number)} tone={isNext ? 'primary' : 'neutral'} />}
+          title={borrower.fullName}
+          subtitle={formatVisitAddress(visit, position, t)}
+          chip={!isNarrow && statusChip}
+        />
+        <View style={styles.balanceRow}>
+          <View style={styles.chips}>
+            {isNarrow ? <ChipRow>{statusChip}</ChipRow> : detailChips}
           </View>
-          <AppText variant="caption">{formatVisitAddress(visit, position, t)}</AppText>
+          <AppText variant="item" style={styles.balance}>
+            {formatMoney(credit.balanceCents)}
+          </AppText>
         </View>
-      </View>
-      <ChipRow>
-        {isNarrow && statusChip}
-        <DaysPastDueChip dayCount={credit.daysPastDue} />
-        {latestPromise && (
-          <PromiseChip followUp={getPromiseFollowUp(latestPromise, visit, today)} />
-        )}
-        {visit.hasDraft && <Chip tone="info" icon="create" label={t('route.card.draft')} />}
-        {visit.notice === 'received' && <Chip tone="info" label={t('route.card.received')} />}
-        <AppText variant="item" style={styles.balance}>
-          {formatMoney(credit.balanceCents)}
-        </AppText>
-      </ChipRow>
+        {isNarrow && detailChips}
+      </Touchable>
+      {renderFooter?.(visit)}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 14 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1, alignSelf: 'center' },
-  balance: { marginLeft: 'auto', fontFamily: fonts.bold },
+  card: { gap: 0, paddingVertical: 0 },
+  // The negative margin extends the touch target over the card's padding.
+  content: {
+    gap: spacing.sm,
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: 14,
+  },
+  balanceRow: { flexDirection: 'row', gap: 6 },
+  chips: { flex: 1 },
+  balance: { marginTop: 2, fontFamily: fonts.bold },
 });

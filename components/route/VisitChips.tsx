@@ -8,7 +8,7 @@ const SEVERE_DAYS_PAST_DUE = 90;
 export function VisitStatusChip({ status }: { status: VisitStatus }) {
   const { t } = useTranslation();
 
-  return <Chip label={t(`terms.visitStatus.${status}`)} {...VISIT_STATUS_STYLES[status]} />;
+  return <Chip label={t(`terms.visitStatus.${status}`)} tone={VISIT_STATUS_STYLES[status].tone} />;
 }
 
 export function DaysPastDueChip({ dayCount }: { dayCount: number }) {

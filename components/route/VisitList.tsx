@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/clock';
 import { useOpenVisit } from '@/hooks/open-visit';
 import { useTranslation } from '@/hooks/translation';
 import { useSortedVisits } from '@/hooks/visit-sort';
-import type { RouteView } from '@/lib/db/route-view';
+import type { RouteView, VisitSummary } from '@/lib/db/route-view';
 import type { GeoPoint } from '@/lib/domain/distance';
 import { matchesSearch } from '@/lib/domain/visit-search';
 
@@ -28,6 +28,8 @@ interface VisitListProps {
   header?: ReactNode;
   sortButton?: ReactNode;
   sortNotice?: ReactNode;
+  /** Must keep its identity between renders, or every card renders again. */
+  renderCardFooter?: (visit: VisitSummary) => ReactNode;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
@@ -38,6 +40,7 @@ export function VisitList({
   header,
   sortButton,
   sortNotice,
+  renderCardFooter,
   isRefreshing,
   onRefresh,
 }: VisitListProps) {
@@ -102,6 +105,7 @@ export function VisitList({
           today={today}
           position={position}
           onOpen={openVisit}
+          renderFooter={renderCardFooter}
         />
       )}
       ListHeaderComponent={controls}

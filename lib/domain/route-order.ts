@@ -20,7 +20,7 @@ function projectPoint(point: GeoPoint, origin: GeoPoint): PlanePoint {
 
 /** The path does not return to the origin, so the edge after its last node has no length. */
 function measureEdge(from: PlanePoint | undefined, to: PlanePoint | undefined): number {
-  return from && to ? Math.hypot(to.x - from.x, to.y - from.y) : 0;
+  return from && to ? Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2) : 0;
 }
 
 function buildNearestNeighborPath<Node extends PlanePoint>(nodes: Node[]): Node[] {

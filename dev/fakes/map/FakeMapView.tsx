@@ -2,7 +2,7 @@ import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { DASHED_LINE, mapColors } from '@/constants/map';
+import { DASHED_LINE, mapColors, POSITION_Z_INDEX } from '@/constants/map';
 import { PositionDot } from '@/lib/device/map/PositionDot';
 import type { MapViewProps } from '@/lib/device/services';
 import type { GeoPoint } from '@/lib/domain/distance';
@@ -72,7 +72,7 @@ export function FakeMapView({
       </Svg>
 
       {userFix && (
-        <Anchor position={getPosition(userFix)}>
+        <Anchor position={getPosition(userFix)} zIndex={POSITION_Z_INDEX}>
           <PositionDot />
         </Anchor>
       )}
@@ -113,5 +113,9 @@ function Anchor({ position, zIndex, children }: AnchorProps) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', userSelect: 'none' },
-  anchor: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-50%' }] },
+  anchor: {
+    position: 'absolute',
+    pointerEvents: 'box-none',
+    transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
+  },
 });

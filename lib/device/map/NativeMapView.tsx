@@ -3,7 +3,7 @@ import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Polyline } from 'react-native-maps';
 
 import { colors } from '@/constants/colors';
-import { DASHED_LINE, mapColors } from '@/constants/map';
+import { DASHED_LINE, mapColors, POSITION_Z_INDEX } from '@/constants/map';
 import type { MapViewProps } from '@/lib/device/services';
 
 import { PositionDot } from './PositionDot';
@@ -94,7 +94,7 @@ export function NativeMapView({
               fillColor={mapColors.accuracyCircle}
               strokeColor={colors.transparent}
             />
-            <StaticMarker coordinate={convertToLatLng(userFix)} zIndex={-1}>
+            <StaticMarker coordinate={convertToLatLng(userFix)} zIndex={POSITION_Z_INDEX}>
               <PositionDot />
             </StaticMarker>
           </>

@@ -14,5 +14,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: mapColors.positionBorder,
     backgroundColor: mapColors.position,
+    pointerEvents: 'none',
   },
 });

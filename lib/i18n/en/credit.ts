@@ -52,7 +52,6 @@ export const credit: typeof es.credit = {
     self: 'You',
     contactPerson: 'Contact person: %{name}',
     promise: '%{amount} by %{date}',
-    openPhoto: 'View photo %{number}: %{tag}',
     unsyncedPhotos: { one: '1 photo to sync', other: '%{count} photos to sync' },
     empty: {
       title: 'No procedures yet',

@@ -65,14 +65,14 @@ export const route: typeof es.route = {
   },
   sort: {
     title: 'Sort visits',
-    subtitle: 'The list and the map share one order.',
-    assigned: { title: 'As assigned', description: 'The original order of your route' },
+    subtitle: 'For the list and the map.',
+    assigned: { title: 'As assigned', description: 'The original order' },
     shortest_path: {
       title: 'Shortest path from here',
-      description: 'Pending visits, in a straight line',
+      description: 'By straight-line distance',
     },
     most_overdue: { title: 'Most overdue', description: 'Most days past due first' },
-    largest_balance: { title: 'Largest balance', description: 'Those who owe the most first' },
+    largest_balance: { title: 'Largest balance', description: 'Largest debts first' },
     needsLocation: 'Needs your location',
     locating: 'Finding your location…',
     saved: 'Shortest path: you save %{distance}.',

@@ -50,7 +50,6 @@ export const credit = {
     self: 'Tú',
     contactPerson: 'Atendió: %{name}',
     promise: '%{amount} para el %{date}',
-    openPhoto: 'Ver foto %{number}: %{tag}',
     unsyncedPhotos: { one: '1 foto por enviar', other: '%{count} fotos por enviar' },
     empty: {
       title: 'Sin gestiones todavía',
