@@ -20,7 +20,8 @@ export function AgreementContent({ agreement }: { agreement: Agreement }) {
 
   return (
     <>
-      <ScreenContent>
+      {/* Focusable, so that a hardware keyboard can scroll content that has no control. */}
+      <ScreenContent tabIndex={0}>
         <TermsCard quote={offer} />
         {offer.signature ? (
           <SignatureCard signature={offer.signature} />

@@ -19,10 +19,10 @@ interface PaymentScheduleProps {
   firstPaymentDate: string | null;
 }
 
-function PaymentRow({ numbers, dates, amount }: ScheduleRow) {
+function PaymentRow({ numbers, dates, amount, isGrouped }: ScheduleRow & { isGrouped: boolean }) {
   return (
     <View accessible style={styles.row}>
-      <AppText color={colors.textSecondary} style={styles.numbers}>
+      <AppText color={colors.textSecondary} style={isGrouped ? styles.numberRange : styles.number}>
         {numbers}
       </AppText>
       <View style={styles.payment}>
@@ -51,7 +51,7 @@ export function PaymentSchedule({ terms, firstPaymentDate }: PaymentScheduleProp
     <Section title={t('agreement.schedule.title')}>
       <RowGroup>
         {visibleRows.map((row) => (
-          <PaymentRow key={row.numbers} {...row} />
+          <PaymentRow key={row.numbers} {...row} isGrouped={rows.length < terms.termMonths} />
         ))}
         {visibleRows.length < rows.length && (
           <TextLink
@@ -66,7 +66,8 @@ export function PaymentSchedule({ terms, firstPaymentDate }: PaymentScheduleProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  numbers: { minWidth: 20, fontVariant: ['tabular-nums'] },
+  number: { minWidth: 22 },
+  numberRange: { minWidth: 62 },
   payment: {
     flex: 1,
     flexDirection: 'row',

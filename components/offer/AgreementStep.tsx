@@ -116,6 +116,7 @@ export function AgreementStep({
       {isSigning && (
         <SignatureSheet
           borrowerName={borrower.fullName}
+          terms={quote}
           initialSignature={signature}
           onClose={finishSigning}
         />

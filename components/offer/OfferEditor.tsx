@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInRight } from 'react-native-reanimated';
 
 import { GpsChip } from '@/components/location/GpsChip';
 import { SaveWarnings } from '@/components/procedure/SaveWarnings';
@@ -92,7 +93,13 @@ export function OfferEditor({ detail, products }: OfferEditorProps) {
   return (
     <>
       {acceptedQuote ? (
-        <AgreementStep {...stepProps} quote={acceptedQuote} onBack={() => setAcceptedQuote(null)} />
+        <Animated.View entering={FadeInRight} style={styles.step}>
+          <AgreementStep
+            {...stepProps}
+            quote={acceptedQuote}
+            onBack={() => setAcceptedQuote(null)}
+          />
+        </Animated.View>
       ) : (
         <ProductStep {...stepProps} products={products} form={form} onAccept={setAcceptedQuote} />
       )}
@@ -110,5 +117,6 @@ export function OfferEditor({ detail, products }: OfferEditorProps) {
 }
 
 const styles = StyleSheet.create({
+  step: { flex: 1 },
   gpsChip: { alignItems: 'center', marginTop: 'auto' },
 });

@@ -6,14 +6,15 @@ export const DOCUMENT_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
     color: ${colors.text};
-    font: 9.5pt/1.35 'Helvetica Neue', Roboto, Arial, sans-serif;
+    font: 10pt/1.35 'Helvetica Neue', Roboto, Arial, sans-serif;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
   }
   h1 { font-size: 21pt; letter-spacing: -0.4pt; line-height: 1.2; }
   h2 { margin-bottom: 5pt; font-size: 8pt; letter-spacing: 0.7pt; text-transform: uppercase; }
   h3 { font-size: 12pt; }
-  section, footer { margin-top: 13pt; break-inside: avoid; }
+  section, footer { margin-top: 14pt; }
+  .terms, .closing, tr { break-inside: avoid; }
   dt, th, .secondary { color: ${colors.textSecondary}; font-size: 8.5pt; font-weight: normal; }
   dd { font-weight: bold; }
   ol { padding-left: 14pt; }
@@ -35,8 +36,8 @@ export const DOCUMENT_STYLES = `
   .figures dd { font-size: 12pt; }
 
   .schedule { display: flex; align-items: flex-start; }
-  table { flex: 1; border-collapse: collapse; font-size: 8.5pt; white-space: nowrap; }
-  table + table { margin-left: 16pt; }
+  table { flex: 1; border-collapse: collapse; font-size: 9pt; white-space: nowrap; }
+  table + table { margin-left: 24pt; }
   th, td { padding: 1.5pt 0; border-bottom: 0.5pt solid ${colors.border}; text-align: left; }
   .amount { text-align: right; }
   td.amount { font-weight: bold; }

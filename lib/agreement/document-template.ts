@@ -62,7 +62,7 @@ export const DOCUMENT_TEMPLATE = `<!DOCTYPE html>
   {{#notes}}<section><h2>Observaciones</h2><p>{{notes}}</p></section>{{/notes}}
 
   {{! One section, so that a page break never separates the signatures from the conditions. }}
-  <section>
+  <section class="closing">
     <h2>Condiciones</h2>
     <ol>
       <li><strong>Este convenio está sujeto a la confirmación del acreedor.</strong></li>

@@ -14,7 +14,7 @@ import { listScheduleRows } from './schedule-rows';
 const REFERENCE_LENGTH = 8;
 const ITEMIZED_COLUMN_COUNT = 3;
 const GROUPED_COLUMN_COUNT = 2;
-const MIN_ROWS_PER_COLUMN = 3;
+const PREFERRED_ROWS_PER_COLUMN = 12;
 
 // The borrower reads the document, so it is in Spanish whatever the app's language.
 const { t, formatDate } = translators.es;
@@ -47,9 +47,10 @@ function listScheduleColumns(offer: Agreement['offer']) {
   const rows = listScheduleRows(offer, offer.firstPaymentDate, translators.es);
   const maxColumnCount =
     rows.length < offer.termMonths ? GROUPED_COLUMN_COUNT : ITEMIZED_COLUMN_COUNT;
-  const rowsPerColumn = Math.max(Math.ceil(rows.length / maxColumnCount), MIN_ROWS_PER_COLUMN);
+  const columnCount = Math.min(Math.ceil(rows.length / PREFERRED_ROWS_PER_COLUMN), maxColumnCount);
+  const rowsPerColumn = Math.ceil(rows.length / columnCount);
 
-  return Array.from({ length: Math.ceil(rows.length / rowsPerColumn) }, (_, index) => ({
+  return Array.from({ length: columnCount }, (_, index) => ({
     rows: rows.slice(index * rowsPerColumn, (index + 1) * rowsPerColumn),
   }));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Credit } from '@/lib/api/generated';
 import { zOffer, zProductKind } from '@/lib/api/generated/zod.gen';
+import { canSchedulePayments } from '@/lib/domain/payment-schedule';
 
 import type { Database } from './database';
 import { borrowers, credits, procedures } from './schema';
@@ -30,7 +31,7 @@ export interface Agreement {
   offer: z.infer<typeof acceptedOfferSchema>;
 }
 
-/** Resolves to null when the procedure is not on this phone or has no accepted offer. */
+/** Resolves to null when the procedure is not on this phone or has no valid accepted offer. */
 export async function getAgreement(
   database: Database,
   procedureId: string,
@@ -52,5 +53,5 @@ export async function getAgreement(
   );
   const { data: offer } = acceptedOfferSchema.safeParse(row?.offer);
 
-  return row && offer ? { ...row, offer } : null;
+  return row && offer && canSchedulePayments(offer) ? { ...row, offer } : null;
 }

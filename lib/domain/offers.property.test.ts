@@ -19,7 +19,10 @@ fc.configureGlobal({ seed: 20_270_108, numRuns: 500 });
 const amounts = fc.oneof(
   ...[2000, 10_000_000, MAX_AMOUNT_CENTS].map((max) => fc.integer({ min: 1, max })),
 );
-const terms = fc.oneof(fc.integer({ min: 1, max: 48 }), fc.integer({ min: 1, max: 600 }));
+const terms = fc.oneof(
+  { arbitrary: fc.integer({ min: 1, max: 48 }), weight: 19 },
+  fc.integer({ min: 1, max: 600 }),
+);
 
 const credits = fc
   .tuple(amounts, fc.oneof(amounts, fc.constant(0)))

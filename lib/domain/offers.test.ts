@@ -47,7 +47,7 @@ describe('evaluateProducts', () => {
     expect(quotes).toMatchObject([{ balanceCents: 4_800_000, balanceAsOfDate: '2027-01-07' }]);
   });
 
-  it('lists the quote with the highest payment first', () => {
+  it('lists the quote whose payment is nearest to the capacity first', () => {
     const { quotes } = evaluateProducts(products, credit, 400_000);
 
     expect(quotes.map((quote) => quote.paymentCents)).toEqual([400_000, 200_000, 100_000]);

@@ -46,11 +46,15 @@ export function listApplicableProducts(
   );
 }
 
+function getCapacityDifference({ paymentCents, monthlyCapacityCents }: Quote): number {
+  return Math.abs(paymentCents - monthlyCapacityCents);
+}
+
 function getSortAmount({ nearestCapacityCents }: IneligibleProduct): number {
   return nearestCapacityCents ?? Number.MAX_SAFE_INTEGER;
 }
 
-/** Lists the quotes from the highest payment, and the other products from the lowest capacity. */
+/** Quotes start at the payment nearest to the capacity, and other products at the lowest amount. */
 export function evaluateProducts(
   products: SolutionProduct[],
   credit: Credit,
@@ -77,7 +81,7 @@ export function evaluateProducts(
     }
   }
 
-  quotes.sort((first, second) => second.paymentCents - first.paymentCents);
+  quotes.sort((first, second) => getCapacityDifference(first) - getCapacityDifference(second));
   ineligibleProducts.sort((first, second) => getSortAmount(first) - getSortAmount(second));
 
   return { quotes, ineligibleProducts };

@@ -1,4 +1,4 @@
-import { buildPaymentSchedule, groupPayments } from './payment-schedule';
+import { buildPaymentSchedule, canSchedulePayments, groupPayments } from './payment-schedule';
 
 const TERMS = { termMonths: 3, paymentCents: 33_334, totalCents: 100_000 };
 
@@ -25,6 +25,20 @@ describe('buildPaymentSchedule', () => {
 
     expect(buildPaymentSchedule(terms, '2027-01-15')).toEqual([]);
   });
+});
+
+describe('canSchedulePayments', () => {
+  it.each([
+    { termMonths: 600, paymentCents: 100, totalCents: 60_000, expected: true },
+    { termMonths: 1, paymentCents: 0, totalCents: 0, expected: true },
+    { termMonths: 601, paymentCents: 100, totalCents: 60_100, expected: false },
+    { termMonths: 3, paymentCents: 100, totalCents: 200, expected: false },
+  ])(
+    'is $expected for $termMonths payments of $paymentCents toward $totalCents',
+    ({ expected, ...terms }) => {
+      expect(canSchedulePayments(terms)).toBe(expected);
+    },
+  );
 });
 
 describe('groupPayments', () => {

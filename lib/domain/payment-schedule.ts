@@ -4,6 +4,7 @@ import type { OfferTerms } from './offer-terms';
 const DEFAULT_FIRST_PAYMENT_DAYS = 7;
 const MAX_FIRST_PAYMENT_DAYS = 30;
 const MAX_ITEMIZED_PAYMENT_COUNT = 60;
+const MAX_TERM_MONTHS = 600;
 
 type PaymentTerms = Pick<OfferTerms, 'termMonths' | 'paymentCents' | 'totalCents'>;
 
@@ -34,6 +35,14 @@ export function getLastPaymentCents({
   totalCents,
 }: PaymentTerms): number {
   return totalCents - paymentCents * (termMonths - 1);
+}
+
+/** False for terms that no product gives. The API stores an offer without checking its arithmetic. */
+export function canSchedulePayments(terms: PaymentTerms): boolean {
+  return (
+    terms.termMonths <= MAX_TERM_MONTHS &&
+    (terms.totalCents === 0 || getLastPaymentCents(terms) > 0)
+  );
 }
 
 export function buildPaymentSchedule(terms: PaymentTerms, firstPaymentDate: string): Payment[] {

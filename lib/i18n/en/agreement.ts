@@ -19,6 +19,10 @@ export const agreement: typeof es.agreement = {
     title: 'Borrower’s signature',
     sign: 'Sign on screen',
     edit: 'Edit signature',
+    statement: {
+      one: 'I agree to pay %{total} in a single payment.',
+      other: 'I agree to pay %{total} in %{count} monthly payments.',
+    },
     pad: 'Signature area',
     hint: 'Sign here with a finger',
     full: 'No more strokes fit. Clear to start again.',
@@ -31,7 +35,7 @@ export const agreement: typeof es.agreement = {
     message: 'The borrower signed these terms. If you change them, they will need to sign again.',
     confirm: 'Clear signature and change',
   },
-  save: 'Save agreement',
+  save: 'Save signed agreement',
   saveUnsigned: 'Save without signature',
   details: {
     title: 'Agreement details',

@@ -17,6 +17,10 @@ export const agreement = {
     title: 'Firma del acreditado',
     sign: 'Firmar en pantalla',
     edit: 'Corregir firma',
+    statement: {
+      one: 'Acepto pagar %{total} en un solo pago.',
+      other: 'Acepto pagar %{total} en %{count} mensualidades.',
+    },
     pad: 'Espacio para firmar',
     hint: 'Firma aquí con el dedo',
     full: 'No caben más trazos. Borra para empezar de nuevo.',
@@ -29,7 +33,7 @@ export const agreement = {
     message: 'El acreditado firmó estas condiciones. Si las cambias, tendrá que firmar de nuevo.',
     confirm: 'Borrar firma y cambiar',
   },
-  save: 'Guardar convenio',
+  save: 'Guardar convenio firmado',
   saveUnsigned: 'Guardar sin firma',
   details: {
     title: 'Datos del convenio',
