@@ -1,9 +1,13 @@
 import { SignInRequiredBanner } from '@/components/auth/SignInRequiredBanner';
 import { TabNavigator } from '@/components/ui/TabNavigator';
+import { useReviewListQuery } from '@/hooks/reviews';
 import { useTranslation } from '@/hooks/translation';
+
+export const unstable_settings = { anchor: 'team' };
 
 export default function SupervisorLayout() {
   const { t } = useTranslation();
+  const { data: pendingReviews } = useReviewListQuery('pending');
 
   return (
     <TabNavigator
@@ -20,6 +24,7 @@ export default function SupervisorLayout() {
           title: t('navigation.tabs.review'),
           icon: 'flag-outline',
           focusedIcon: 'flag',
+          badgeCount: pendingReviews?.totalCount,
         },
         {
           name: 'profile',

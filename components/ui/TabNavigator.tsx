@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '@/constants/colors';
+import { colors, tones } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { fonts } from '@/constants/typography';
 
@@ -12,6 +12,7 @@ import { Icon, type IconName } from './Icon';
 
 const TAB_BAR_HEIGHT = 64;
 const MAX_LABEL_FONT_SCALE = 1.3;
+const MAX_BADGE_COUNT = 99;
 
 interface TabDefinition {
   /** The route's file name, without extension. */
@@ -19,6 +20,7 @@ interface TabDefinition {
   title: string;
   icon: IconName;
   focusedIcon: IconName;
+  badgeCount?: number;
 }
 
 interface TabNavigatorProps {
@@ -31,11 +33,16 @@ function getTabColor(isFocused: boolean): string {
   return isFocused ? colors.text : colors.textSecondary;
 }
 
+function formatBadge(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
 export function TabNavigator({ tabs, banner }: TabNavigatorProps) {
   const insets = useSafeAreaInsets();
 
   return (
     <Tabs
+      backBehavior="initialRoute"
       tabBar={(tabBarProps) => (
         <>
           {banner}
@@ -44,17 +51,19 @@ export function TabNavigator({ tabs, banner }: TabNavigatorProps) {
       )}
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: styles.badge,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {tabs.map(({ name, title, icon, focusedIcon }) => (
+      {tabs.map(({ name, title, icon, focusedIcon, badgeCount = 0 }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
-            tabBarAccessibilityLabel: title,
+            tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badgeCount}` : title,
+            tabBarBadge: badgeCount > 0 ? formatBadge(badgeCount) : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? focusedIcon : icon} size={24} color={getTabColor(focused)} />
             ),
@@ -82,5 +91,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     borderTopWidth: 1,
     elevation: 0,
+  },
+  badge: {
+    backgroundColor: tones.danger.foreground,
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+    fontSize: 11,
   },
 });

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CollectorCreditDetail } from '@/components/credit/CollectorCreditDetail';
-import { CreditTabs } from '@/components/credit/CreditTabs';
 import { VisitNotFoundState } from '@/components/credit/VisitNotFoundState';
+import { SupervisorCreditDetail } from '@/components/supervisor/SupervisorCreditDetail';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -23,12 +22,7 @@ function CreditDetailContent({ detail }: { detail: CreditDetail | null }) {
     return <CollectorCreditDetail detail={detail} />;
   }
 
-  return (
-    <>
-      <CreditTabs detail={detail} />
-      <SafeAreaView edges={['bottom']} />
-    </>
-  );
+  return <SupervisorCreditDetail detail={detail} />;
 }
 
 export default function CreditDetailScreen() {

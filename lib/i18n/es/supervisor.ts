@@ -1,1 +1,117 @@
-export const supervisor = {};
+export const supervisor = {
+  refresh: {
+    updatedAt: 'Última actualización: %{dateTime}',
+    offline: 'Sin conexión.',
+    failed: 'No se pudo actualizar.',
+    neverLoaded: {
+      title: 'Sin conexión',
+      message: 'Esta información aún no está en tu teléfono. Se cargará cuando vuelva la señal.',
+    },
+    errorTitle: 'No se pudo cargar',
+  },
+  team: {
+    title: 'Mi equipo',
+    chooseDate: 'Elegir fecha',
+    promised: 'Prometido',
+    flagged: 'Por revisar',
+    collectors: 'Gestores',
+    empty: {
+      title: 'Aún no tienes gestores',
+      message: 'Aparecerán aquí cuando la oficina central los asigne a tu equipo.',
+    },
+  },
+  collector: {
+    progress: { one: '%{visitedCount} de 1 visita', other: '%{visitedCount} de %{count} visitas' },
+    activity: {
+      now: 'Última gestión hace un momento',
+      minutesAgo: 'Última gestión hace %{minuteCount}\u00A0min',
+      atTime: 'Última gestión: %{time}',
+      noneToday: 'Sin gestiones hoy',
+      none: 'Sin gestiones ese día',
+    },
+    flagged: '%{flaggedCount} por revisar',
+    notDownloaded: 'No ha descargado su ruta',
+    neverDownloaded: 'No descargó su ruta',
+    closed: 'Ruta cerrada',
+    noRoute: 'Sin ruta asignada',
+    inactive: 'Cuenta desactivada',
+  },
+  route: {
+    title: 'Ruta',
+    showMap: 'Ver en el mapa',
+    showList: 'Ver como lista',
+    notDownloaded: 'Todavía no descarga esta ruta en su teléfono.',
+    notAssigned: {
+      title: 'Sin ruta asignada',
+      message: 'No tiene visitas en esta fecha. Las que se le asignen aparecerán aquí.',
+    },
+    otherTeam: {
+      title: 'No es parte de tu equipo',
+      message: 'Solo puedes ver las rutas de los gestores que supervisas.',
+    },
+  },
+  reassign: {
+    action: 'Reasignar',
+    actionNamed: 'Reasignar visita: %{name}',
+    title: 'Reasignar visita',
+    colleagues: 'Gestor que hará la visita',
+    pendingCount: { one: '1 pendiente', other: '%{count} pendientes' },
+    choose: 'Elige a un gestor',
+    confirm: 'Reasignar a %{name}',
+    done: 'Visita reasignada a %{name}',
+    dismiss: 'Entendido',
+    needsConnection: 'Necesitas conexión para reasignar.',
+    noColleagues: 'No hay otro gestor en tu equipo que pueda recibirla.',
+  },
+  review: {
+    title: 'Revisión',
+    overline: 'Gestiones con alertas',
+    filters: { label: 'Filtrar gestiones', pending: 'Por revisar', reviewed: 'Revisadas' },
+    showMore: 'Ver más',
+    reviewedBy: 'Revisó %{name} · %{dateTime}',
+    confirm: 'Marcar como revisada',
+    done: 'Gestión revisada',
+    needsConnection: 'Necesitas conexión para marcarla como revisada.',
+    otherTeam: 'La revisa quien supervisa a %{name}.',
+    empty: {
+      pending: {
+        title: 'Nada por revisar',
+        message: 'Aquí llegan las gestiones con alguna alerta, como fuera de sitio o sin GPS.',
+      },
+      expired: {
+        title: 'Solo hay gestiones antiguas',
+        message: 'Las de hace más de 7 días no se conservan en el teléfono. Conéctate para verlas.',
+      },
+      reviewed: {
+        title: 'Aún no hay revisadas',
+        message: 'Cada gestión que marques pasa aquí, con tu nombre y la hora.',
+      },
+    },
+  },
+  procedure: {
+    title: 'Gestión',
+    credit: 'Crédito %{creditId}',
+    contactPerson: 'Atendió',
+    promiseAmount: 'Monto prometido',
+    promiseDate: 'Fecha de pago',
+    accuracy: 'Precisión del GPS',
+    distance: 'Distancia al domicilio',
+    recordedAt: 'Registrada',
+    receivedAt: 'Recibida',
+    recordedPin: 'Lugar de la gestión',
+    addressPin: 'Domicilio registrado',
+    flags: {
+      off_site: 'Fuera de sitio: se registró a %{distance} del domicilio.',
+      no_gps: 'Sin GPS: se guardó sin ubicación, así que no se sabe dónde se registró.',
+      promise_exceeds_balance:
+        'Promesa mayor al saldo: el monto supera lo que se debía cuando se recibió.',
+      outside_contact_hours:
+        'Fuera de horario: el horario de contacto es de %{start} a %{end}, hora del gestor.',
+      mock_location: 'Ubicación simulada: el teléfono indicó que venía de otra app y no del GPS.',
+    },
+    notFound: {
+      title: 'Esta gestión no está en tu teléfono',
+      message: 'Búscala en Revisión o en el historial de su crédito.',
+    },
+  },
+};
