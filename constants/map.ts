@@ -10,4 +10,4 @@ export const mapColors = {
 export const DASHED_LINE = { width: 2.5, pattern: [6, 6] };
 
 /** Above every pin: the user usually stands at an address, whose pin would hide the position. */
-export const POSITION_Z_INDEX = 10_000;
+export const POSITION_Z_INDEX = 1000;
