@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { useTranslation } from '@/hooks/translation';
 
 export default function NotFoundScreen() {
@@ -11,13 +11,15 @@ export default function NotFoundScreen() {
 
   return (
     <Screen>
-      <EmptyState
-        icon="compass-outline"
-        title={t('navigation.notFound.title')}
-        message={t('navigation.notFound.message')}
-      >
-        <Button label={t('navigation.notFound.goHome')} onPress={() => router.dismissTo('/')} />
-      </EmptyState>
+      <ScreenContent>
+        <EmptyState
+          icon="compass-outline"
+          title={t('navigation.notFound.title')}
+          message={t('navigation.notFound.message')}
+        >
+          <Button label={t('navigation.notFound.goHome')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </ScreenContent>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { RootStack } from '@/components/RootStack';
 import { SessionProviders } from '@/components/SessionProviders';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { navigationTheme } from '@/constants/navigation-theme';
 import { useServices } from '@/context/services';
 import { useAuthState } from '@/hooks/auth';
@@ -19,7 +19,9 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <Screen>
       <StatusBar style="dark" />
-      <ErrorState onRetry={() => void retry()} />
+      <ScreenContent>
+        <ErrorState onRetry={() => void retry()} />
+      </ScreenContent>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { queryDatabase } from './support/database';
+import { buildCredit } from './support/factories';
 import { expect, test } from './support/fixtures';
+import { assignRoute } from './support/routes';
 
 test.beforeEach(({ app, team }) => app.signIn(team.collector));
 
@@ -35,13 +37,16 @@ test('unlocks with biometrics once the offer is accepted', async ({ app, page, t
   await page.reload();
   await app.submitPassword(team.collector.password);
   await page.getByRole('button', { name: 'Activar' }).click();
+  await page.getByRole('tab', { name: 'Ruta' }).waitFor();
 
   await page.reload();
 
   await expect(page.getByRole('tab', { name: 'Ruta' })).toBeVisible();
 });
 
-test('locks an account that the server has disabled', async ({ page, team }) => {
+test('locks an account that the server has disabled', async ({ app, page, team }) => {
+  await assignRoute(team.collector, [buildCredit()]);
+  await app.downloadRoute();
   await queryDatabase('update users set active = false where id = $1', [team.collector.id]);
 
   await page.reload();

@@ -1,6 +1,7 @@
+import { format } from 'node:util';
+
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { format } from 'node:util';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/AppProviders';

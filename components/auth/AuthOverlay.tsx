@@ -20,7 +20,8 @@ function OverlayScreen({ kind }: { kind: AuthOverlayKind }) {
     case 'key_lost':
       return <KeyLostScreen />;
     default:
-      return <LockScreen reason={kind} />;
+      // The key clears a password that was left in the field before the app locked.
+      return <LockScreen key={kind} reason={kind} />;
   }
 }
 

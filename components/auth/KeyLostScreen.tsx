@@ -21,6 +21,7 @@ export function KeyLostScreen() {
       >
         <AuthErrorBanner error={reset.error} />
         <Button
+          variant="danger"
           label={t('auth.keyLost.reset')}
           isLoading={reset.isPending}
           onPress={() => reset.mutate()}

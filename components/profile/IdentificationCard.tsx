@@ -52,7 +52,7 @@ export function IdentificationCard({ user, companyName, date }: IdentificationCa
 }
 
 const styles = StyleSheet.create({
-  company: { gap: spacing.xs },
+  company: { alignSelf: 'center', maxWidth: 280, gap: spacing.xs },
   holder: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   name: { alignSelf: 'stretch' },
   centered: { textAlign: 'center' },

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { LanguageToggle } from '@/components/auth/LanguageToggle';
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +15,6 @@ import { useServices } from '@/context/services';
 import { useSession } from '@/context/session';
 import { useUnsyncedWorkQuery } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
-import { StyleSheet } from 'react-native';
 
 import { BiometricRow } from './BiometricRow';
 import { ProfileCard } from './ProfileCard';

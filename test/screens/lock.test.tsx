@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
-import { SECOND_COLLECTOR } from '../accounts';
+import { PASSWORD, SECOND_COLLECTOR } from '../accounts';
 import { createAppWithQueue } from '../queued-work';
 import { mountApp, renderApp, restartApp } from '../render-app';
 import type { TestApp } from '../test-app';
@@ -73,6 +73,16 @@ describe('lock', () => {
     expect(handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true);
   });
 
+  it('clears a password that was typed before the lock', async () => {
+    const app = await renderApp({ url: '/profile' });
+    await act(() => app.authStore.requestSignIn());
+    await fillField('Contraseña', PASSWORD);
+
+    await leaveAppForMinutes(app, 5);
+
+    expect(screen.getByLabelText('Contraseña')).toHaveDisplayValue('');
+  });
+
   it('reports a wrong password', async () => {
     await leaveAppForMinutes(await renderApp({ url: '/profile' }), 5);
 
@@ -109,7 +119,9 @@ describe('biometric unlock', () => {
     await pressButton(buttonName);
   }
 
-  it('is not offered on the first launch', () => {
+  it('is not offered on the first launch', async () => {
+    await screen.findByText('Mostrar identificación');
+
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 

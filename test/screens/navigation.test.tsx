@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
 
 import { COLLECTOR, SUPERVISOR } from '../accounts';
 import { mountApp, renderApp } from '../render-app';
