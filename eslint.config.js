@@ -18,6 +18,8 @@ const LAYERS = [
 const layerZones = LAYERS.map((directories, index) => ({
   target: directories,
   from: [...LAYERS.slice(index + 1).flat(), 'server'],
+  // Every layer may use the generated API types in lib/api/generated.
+  except: ['./generated'],
 }));
 
 module.exports = defineConfig([
