@@ -5,8 +5,8 @@ import type { GeoPoint } from '@/lib/domain/distance';
 import type { Neighborhood } from './neighborhoods';
 
 const METRES_PER_DEGREE = 111_195;
-const STREET_SPACING_M = 130;
-const METRES_PER_HOUSE_NUMBER = 2.5;
+const STREET_SPACING_M = 180;
+const METRES_PER_HOUSE_NUMBER = 9;
 const MAX_HOUSE_NUMBER = 320;
 
 export function offsetPoint({ lat, lng }: GeoPoint, northM: number, eastM: number): GeoPoint {
