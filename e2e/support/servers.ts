@@ -56,7 +56,13 @@ export async function startApi(environment: Record<string, string>): Promise<Run
     stderr: 'inherit',
     reject: false,
   });
-  await waitForPorts([port]);
+  const earlyExit = await Promise.race([apiProcess, waitForPorts([port])]);
+
+  if (earlyExit) {
+    throw new Error(
+      `The API exited with code ${earlyExit.exitCode} before it listened on port ${port}`,
+    );
+  }
 
   return {
     url: `http://${HOST}:${port}`,
