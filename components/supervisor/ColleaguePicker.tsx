@@ -26,9 +26,9 @@ function formatAvailability(colleague: CollectorSummary, t: Translator['t']): st
 
   switch (colleague.routeStatus) {
     case null:
-      return `${pendingText} · ${t('supervisor.collector.noRoute')}`;
+      return t('supervisor.collector.noRoute');
     case 'assigned':
-      return `${pendingText} · ${t('supervisor.collector.notDownloaded')}`;
+      return `${pendingText} · ${t('supervisor.reassign.notDownloaded')}`;
     case 'downloaded':
       return pendingText;
     case 'closed':

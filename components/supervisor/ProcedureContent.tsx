@@ -1,9 +1,10 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, useWindowDimensions } from 'react-native';
 
 import { ProcedurePhotos } from '@/components/credit/ProcedurePhotos';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenContent } from '@/components/ui/Screen';
+import { SCREEN_GUTTER, spacing } from '@/constants/spacing';
 import { useSession } from '@/context/session';
 import { useCollectorRouteRefresh } from '@/hooks/team';
 import { useTranslation } from '@/hooks/translation';
@@ -16,7 +17,13 @@ import { ProcedureMap } from './ProcedureMap';
 import { ProcedureResultCard } from './ProcedureResultCard';
 import { ReviewFooter } from './ReviewFooter';
 
-const PHOTO_SIZE = 104;
+const PHOTO_COLUMN_COUNT = 3;
+
+function computePhotoSize(windowWidth: number): number {
+  const gapsWidth = 2 * SCREEN_GUTTER + (PHOTO_COLUMN_COUNT - 1) * spacing.sm;
+
+  return Math.floor((windowWidth - gapsWidth) / PHOTO_COLUMN_COUNT);
+}
 
 function RecordCard({ procedure }: { procedure: StoredProcedure }) {
   const { t, formatDateTime } = useTranslation();
@@ -50,6 +57,7 @@ function RecordCard({ procedure }: { procedure: StoredProcedure }) {
 
 export function ProcedureContent({ detail }: { detail: ProcedureDetail }) {
   const { procedure, routeKey } = detail;
+  const photoSize = computePhotoSize(useWindowDimensions().width);
   // The route brings the credit, the agreement and any photo that was uploaded since.
   const { isRefreshing, refreshNow } = useCollectorRouteRefresh(routeKey);
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refreshNow} />;
@@ -61,7 +69,7 @@ export function ProcedureContent({ detail }: { detail: ProcedureDetail }) {
         <ProcedureMap detail={detail} />
         <ProcedureResultCard detail={detail} />
         {procedure.photos.length > 0 && (
-          <ProcedurePhotos photos={procedure.photos} photoSize={PHOTO_SIZE} />
+          <ProcedurePhotos photos={procedure.photos} photoSize={photoSize} />
         )}
         <RecordCard procedure={procedure} />
       </ScreenContent>

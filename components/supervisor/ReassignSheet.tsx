@@ -16,15 +16,29 @@ import type { StoredRoute } from '@/lib/db/schema';
 import { splitAddress } from '@/lib/domain/address';
 import { canReceiveVisit, isVisitRefusal } from '@/lib/domain/reassignment';
 import { getErrorMessage } from '@/lib/i18n/error-message';
+import type { Translator } from '@/lib/i18n/translator';
 
 import { ColleaguePicker } from './ColleaguePicker';
 import { ReassignNotice } from './ReassignNotice';
+
+// A longer name would wrap the button, and the selected row already shows it.
+const MAX_BUTTON_NAME_LENGTH = 22;
 
 interface ReassignSheetProps {
   visitId: string;
   borrower: Borrower;
   route: StoredRoute;
   onClose: () => void;
+}
+
+function getConfirmLabel(recipient: CollectorSummary | undefined, t: Translator['t']): string {
+  if (!recipient) {
+    return t('supervisor.reassign.choose');
+  }
+
+  return recipient.fullName.length > MAX_BUTTON_NAME_LENGTH
+    ? t('supervisor.reassign.action')
+    : t('supervisor.reassign.confirm', { name: recipient.fullName });
 }
 
 export function ReassignSheet({ visitId, borrower, route, onClose }: ReassignSheetProps) {
@@ -41,7 +55,7 @@ export function ReassignSheet({ visitId, borrower, route, onClose }: ReassignShe
   const recipient = colleagues?.filter(canReceiveVisit).find(({ id }) => id === selectedId);
   const sheetProps = {
     title: t('supervisor.reassign.title'),
-    subtitle: `${borrower.fullName} · ${splitAddress(borrower.addressText).street}`,
+    subtitle: `${borrower.fullName}\n${splitAddress(borrower.addressText).street}`,
     onClose,
   };
 
@@ -72,11 +86,7 @@ export function ReassignSheet({ visitId, borrower, route, onClose }: ReassignShe
     <>
       <ReassignNotice error={error} refresh={refresh} />
       <Button
-        label={
-          recipient
-            ? t('supervisor.reassign.confirm', { name: recipient.fullName })
-            : t('supervisor.reassign.choose')
-        }
+        label={getConfirmLabel(recipient, t)}
         isDisabled={!recipient}
         isLoading={isPending}
         onPress={() => recipient && reassignVisit(recipient)}

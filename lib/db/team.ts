@@ -44,8 +44,11 @@ export async function getCollectorRoute(
   database: Database,
   key: RouteKey,
 ): Promise<CollectorRoute | null> {
-  const lookup = await database.read((db) => findCachedResponse(db, getLookupEntry(key)));
-  const view = await getRouteView(database, key);
+  // The reads are queued together, so that no download is stored between them.
+  const [lookup, view] = await Promise.all([
+    database.read((db) => findCachedResponse(db, getLookupEntry(key))),
+    getRouteView(database, key),
+  ]);
 
   // Retention can delete a route before its lookup.
   return lookup && (view || lookup.refusal) ? { ...lookup, view } : null;

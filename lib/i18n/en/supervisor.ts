@@ -58,6 +58,7 @@ export const supervisor: typeof es.supervisor = {
     title: 'Reassign visit',
     colleagues: 'Collector who will make the visit',
     pendingCount: { one: '1 pending', other: '%{count} pending' },
+    notDownloaded: 'route not downloaded',
     choose: 'Choose a collector',
     confirm: 'Reassign to %{name}',
     done: 'Visit reassigned to %{name}',

@@ -56,6 +56,7 @@ export const supervisor = {
     title: 'Reasignar visita',
     colleagues: 'Gestor que hará la visita',
     pendingCount: { one: '1 pendiente', other: '%{count} pendientes' },
+    notDownloaded: 'ruta sin descargar',
     choose: 'Elige a un gestor',
     confirm: 'Reasignar a %{name}',
     done: 'Visita reasignada a %{name}',
