@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PRODUCT_ICONS } from '@/components/offer/product-icons';
 import { QuoteFigures } from '@/components/offer/QuoteFigures';
+import { PRODUCT_ICONS } from '@/components/offer/product-icons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Tile';

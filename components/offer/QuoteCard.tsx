@@ -12,8 +12,8 @@ import type { ProductKind } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/domain/money';
 import type { Quote } from '@/lib/domain/offers';
 
-import { PRODUCT_ICONS } from './product-icons';
 import { QuoteFigures } from './QuoteFigures';
+import { PRODUCT_ICONS } from './product-icons';
 
 const BORDER_WIDTH = 2;
 

@@ -1,5 +1,3 @@
-import assert from 'node:assert';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProduct } from '../factories';
@@ -10,7 +8,7 @@ import {
   type OfferScreenOptions,
 } from '../offer-actions';
 import type { TestApp } from '../test-app';
-import { pressButton, updateDevice } from '../user-actions';
+import { pressButton, selectCalendarDay, updateDevice } from '../user-actions';
 import { listStoredProcedures, selectRadio } from '../visit-actions';
 
 // Half the size of the signature's coordinate space, and away from the corner of the window.
@@ -27,20 +25,9 @@ async function renderAcceptedOffer(options?: OfferScreenOptions) {
   return app;
 }
 
-async function pickJanuaryDate(day: number) {
+async function pickFirstPaymentDate(dayLabel: string) {
   await pressButton(/^Primer pago/);
-
-  // The calendar renders no day until its empty container has been measured.
-  const [container] = screen.container
-    .queryAll((element) => element.props.onLayout && element.children.length === 0)
-    .slice(-1);
-  assert(container);
-  await fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 426 } } });
-
-  await fireEvent(
-    await screen.findByLabelText(new RegExp(` ${day} de enero`)),
-    'accessibilityAction',
-  );
+  await selectCalendarDay(dayLabel);
 }
 
 async function openPad() {
@@ -89,7 +76,7 @@ describe('the first payment date', () => {
   it('moves the schedule', async () => {
     await renderAcceptedOffer();
 
-    await pickJanuaryDate(31);
+    await pickFirstPaymentDate('domingo 31 de enero');
 
     expect(screen.getByText('28 feb 2027')).toBeOnTheScreen();
   });
@@ -97,7 +84,7 @@ describe('the first payment date', () => {
   it('cannot be in the past', async () => {
     await renderAcceptedOffer();
 
-    await pickJanuaryDate(7);
+    await pickFirstPaymentDate('jueves 7 de enero');
 
     expect(screen.getByText('El primer pago debe ser entre hoy y el 7 feb.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Guardar sin firma' })).toBeDisabled();
@@ -156,7 +143,7 @@ describe('the signature', () => {
     const app = await renderAcceptedOffer();
     await signWithDot();
 
-    await pickJanuaryDate(31);
+    await pickFirstPaymentDate('domingo 31 de enero');
     await pressButton('Borrar firma y cambiar');
 
     const offer = await saveAgreement(app, 'Guardar sin firma');
