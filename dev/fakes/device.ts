@@ -33,6 +33,8 @@ export interface FakeDeviceSettings {
   isBiometricRecognized: boolean;
   isSecureStoreReadable: boolean;
   isDiskFull: boolean;
+  /** False simulates a build without a map key. It is read once, at launch. */
+  isMapAvailable: boolean;
 }
 
 /** What the app has asked the system to do. */
@@ -71,6 +73,7 @@ export const DEFAULT_SETTINGS: FakeDeviceSettings = {
   isBiometricRecognized: true,
   isSecureStoreReadable: true,
   isDiskFull: false,
+  isMapAvailable: true,
 };
 
 const EMPTY_RECORDS: FakeDeviceRecords = {

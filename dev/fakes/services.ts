@@ -47,7 +47,7 @@ export function createFakeServices(
     documents: createFakeDocuments(device),
     haptics: createFakeHaptics(device),
     system: createFakeSystem(device),
-    MapView: FakeMapView,
+    MapView: device.getState().isMapAvailable ? FakeMapView : null,
     ...overrides,
   };
 }
