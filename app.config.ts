@@ -76,6 +76,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: colors.background },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    '@react-native-vector-icons/ionicons',
     'expo-background-task',
     'expo-localization',
     './plugins/with-no-backup.ts',

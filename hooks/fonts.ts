@@ -1,5 +1,4 @@
 // Each font is imported by its own path, so that the bundle contains only the ones in use.
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
@@ -9,7 +8,6 @@ import { useFonts } from 'expo-font';
 import { fonts } from '@/constants/typography';
 
 const FONT_SOURCES = {
-  ...Ionicons.font,
   [fonts.regular]: Outfit_400Regular,
   [fonts.medium]: Outfit_500Medium,
   [fonts.semiBold]: Outfit_600SemiBold,

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 
 import { colors } from '@/constants/colors';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;
