@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { AppProviders } from '@/components/AppProviders';
 import { createAuthStore, type AuthStore } from '@/lib/auth/auth-store';
+import { logError } from '@/lib/device/error-log';
 import type { DeviceServices } from '@/lib/device/services';
 
 const routeContext = require.context('./app');
@@ -19,6 +21,8 @@ export function registerApp(services: DeviceServices): AuthStore {
     );
   }
 
+  // The root layout, which hides the splash screen, loads only after the first view has appeared.
+  SplashScreen.preventAutoHideAsync().catch(logError);
   registerRootComponent(App);
 
   return authStore;

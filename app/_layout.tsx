@@ -13,8 +13,6 @@ import { useAuthState } from '@/hooks/auth';
 import { useAreFontsReady } from '@/hooks/fonts';
 import { logError } from '@/lib/device/error-log';
 
-SplashScreen.preventAutoHideAsync().catch(logError);
-
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <Screen>
