@@ -8,7 +8,6 @@ import { useTranslation } from '@/hooks/translation';
 import type { CollectorRoute } from '@/lib/db/team';
 
 import { CollectorVisitList } from './CollectorVisitList';
-import { StaleDataBanner } from './StaleDataBanner';
 
 interface CollectorRouteContentProps {
   collectorRoute: CollectorRoute;
@@ -17,18 +16,17 @@ interface CollectorRouteContentProps {
 }
 
 export function CollectorRouteContent({
-  collectorRoute: { view, refusal, fetchedAt },
+  collectorRoute: { view, refusal },
   refresh,
   isMapShown,
 }: CollectorRouteContentProps) {
   const { t } = useTranslation();
-  const banner = refresh.error && <StaleDataBanner refresh={refresh} fetchedAt={fetchedAt} />;
 
   if (view) {
     return isMapShown ? (
-      <RouteMap view={view} banner={banner} />
+      <RouteMap view={view} />
     ) : (
-      <CollectorVisitList view={view} refresh={refresh} banner={banner} />
+      <CollectorVisitList view={view} refresh={refresh} />
     );
   }
 
@@ -40,7 +38,6 @@ export function CollectorRouteContent({
         <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.refreshNow} />
       }
     >
-      {banner}
       <EmptyState
         icon={state === 'otherTeam' ? 'lock-closed-outline' : 'calendar-clear-outline'}
         title={t(`supervisor.route.${state}.title`)}

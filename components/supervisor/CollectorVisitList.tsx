@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState } from 'react';
 
 import { VisitList } from '@/components/route/VisitList';
 import { Banner } from '@/components/ui/Banner';
@@ -13,10 +13,9 @@ import { ReassignSheet } from './ReassignSheet';
 interface CollectorVisitListProps {
   view: RouteView;
   refresh: Refresh;
-  banner: ReactNode;
 }
 
-export function CollectorVisitList({ view, refresh, banner }: CollectorVisitListProps) {
+export function CollectorVisitList({ view, refresh }: CollectorVisitListProps) {
   const { t } = useTranslation();
   const isClosed = useIsRouteClosed(view.route);
   const [selectedVisit, setSelectedVisit] = useState<VisitSummary | null>(null);
@@ -31,7 +30,6 @@ export function CollectorVisitList({ view, refresh, banner }: CollectorVisitList
 
   const header = (
     <>
-      {banner}
       {isClosed && <Banner tone="warning" icon="lock-closed" message={t('route.closed')} />}
       {!isClosed && view.route.downloadedAt === null && (
         <Banner tone="warning" icon="download" message={t('supervisor.route.notDownloaded')} />

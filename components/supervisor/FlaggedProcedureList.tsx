@@ -13,7 +13,6 @@ import type { ReviewStatus } from '@/lib/db/schema';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 
 import { ReviewCard } from './ReviewCard';
-import { StaleDataBanner } from './StaleDataBanner';
 
 interface FlaggedProcedureListProps {
   status: ReviewStatus;
@@ -24,7 +23,7 @@ interface FlaggedProcedureListProps {
 export function FlaggedProcedureList({ status, list, refresh }: FlaggedProcedureListProps) {
   const { t } = useTranslation();
   const nextPage = useDownloadReviewPageMutation(status);
-  const { items, nextCursor, totalCount, fetchedAt } = list;
+  const { items, nextCursor, totalCount } = list;
 
   function loadNextPage(): void {
     if (nextCursor !== null && !nextPage.isPending) {
@@ -62,9 +61,6 @@ export function FlaggedProcedureList({ status, list, refresh }: FlaggedProcedure
       data={items}
       keyExtractor={({ procedure }) => procedure.id}
       renderItem={({ item }) => <ReviewCard item={item} />}
-      ListHeaderComponent={
-        refresh.error ? <StaleDataBanner refresh={refresh} fetchedAt={fetchedAt} /> : undefined
-      }
       ListFooterComponent={nextCursor === null ? undefined : footer}
       ListEmptyComponent={emptyState}
       // After a failure only the button retries, because the error banner moves the list's end.

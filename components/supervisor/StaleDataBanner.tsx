@@ -4,15 +4,11 @@ import type { Refresh } from '@/hooks/refresh';
 import { useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
 
-/** Gives the time of the data on the screen when a newer download failed. */
+/** Gives the time of the data on the screen after a newer download failed. */
 export function StaleDataBanner({ refresh, fetchedAt }: { refresh: Refresh; fetchedAt: string }) {
   const { t, formatDateTime } = useTranslation();
   const { user } = useSession();
   const isOnline = useSyncStatus((status) => status.isOnline);
-
-  if (!refresh.error) {
-    return null;
-  }
 
   const reason = t(isOnline ? 'supervisor.refresh.failed' : 'supervisor.refresh.offline');
   const dateTime = formatDateTime(fetchedAt, user.timeZone);

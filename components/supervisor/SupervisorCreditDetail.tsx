@@ -28,7 +28,9 @@ export function SupervisorCreditDetail({ detail }: { detail: CreditDetail }) {
 
   const footer = (
     <ScreenFooter>
-      {fetchedAt !== undefined && <StaleDataBanner refresh={refresh} fetchedAt={fetchedAt} />}
+      {refresh.error && fetchedAt !== undefined && (
+        <StaleDataBanner refresh={refresh} fetchedAt={fetchedAt} />
+      )}
       {readOnlyReason !== null && (
         <Banner
           tone="warning"

@@ -13,7 +13,6 @@ import type { TeamSummary } from '@/lib/api/generated';
 import type { Cached } from '@/lib/db/cached-responses';
 
 import { CollectorCard } from './CollectorCard';
-import { StaleDataBanner } from './StaleDataBanner';
 import { TeamTotalsCard } from './TeamTotalsCard';
 
 interface TeamBoardProps {
@@ -35,13 +34,8 @@ export function TeamBoard({ summary, refresh }: TeamBoardProps) {
 
   const header = (
     <View style={styles.header}>
-      <StaleDataBanner refresh={{ ...refresh, refreshNow: refreshBoard }} fetchedAt={fetchedAt} />
-      {collectors.length > 0 && (
-        <>
-          <TeamTotalsCard summary={summary} />
-          <Section title={t('supervisor.team.collectors')} />
-        </>
-      )}
+      <TeamTotalsCard summary={summary} />
+      <Section title={t('supervisor.team.collectors')} />
     </View>
   );
 
@@ -56,7 +50,7 @@ export function TeamBoard({ summary, refresh }: TeamBoardProps) {
       testID="team-board"
       data={collectors}
       renderItem={({ item }) => <CollectorCard collector={item} date={date} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={collectors.length > 0 ? header : undefined}
       ListFooterComponent={refresh.error ? undefined : footer}
       ListEmptyComponent={
         <EmptyState

@@ -109,7 +109,7 @@ export const supervisor: typeof es.supervisor = {
       promise_exceeds_balance:
         'Promise exceeds balance: the amount is more than was owed when it was received.',
       outside_contact_hours:
-        'Outside contact hours: they run from %{start} to %{end}, in the collector’s time.',
+        'Outside contact hours: visits are allowed from %{start} to %{end}, collector’s local time.',
       mock_location:
         'Mock location: the phone reported that it came from another app, not the GPS.',
     },

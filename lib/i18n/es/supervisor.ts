@@ -23,7 +23,7 @@ export const supervisor = {
   collector: {
     progress: { one: '%{visitedCount} de 1 visita', other: '%{visitedCount} de %{count} visitas' },
     activity: {
-      now: 'Última gestión hace un momento',
+      now: 'Última gestión: ahora',
       minutesAgo: 'Última gestión hace %{minuteCount}\u00A0min',
       atTime: 'Última gestión: %{time}',
       noneToday: 'Sin gestiones hoy',
