@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDeviceSettings } from '@/dev/fakes/device';
@@ -37,4 +39,16 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 export async function selectTab(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Selects a day of the open calendar by its spoken date. */
+export async function selectCalendarDay(label: string | RegExp): Promise<void> {
+  // The calendar renders no day until its empty container has been measured.
+  const container = screen.container
+    .queryAll((element) => element.props.onLayout && element.children.length === 0)
+    .at(-1);
+  assert(container);
+  await fireEvent(container, 'layout', { nativeEvent: { layout: { width: 390, height: 426 } } });
+
+  await fireEvent(await screen.findByLabelText(label), 'accessibilityAction');
 }
