@@ -28,36 +28,29 @@ export function useOfferSubmission({ visitId, location, onSaved }: SubmissionOpt
   const { random } = useServices();
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const saveMutation = useSaveProcedureMutation();
-  const [isSaving, setIsSaving] = useState(false);
+  const saveMutation = useSaveProcedureMutation(location);
 
   // Every attempt has the same ids, so a double tap stores one offer.
   const [procedureId] = useState(() => random.createUuid());
   const [offerId] = useState(() => random.createUuid());
 
-  async function submitOffer(offer: OfferFields): Promise<void> {
-    setIsSaving(true);
-    const createdAtMs = Date.now();
-    const fix = await location.waitForFix();
-
+  function submitOffer(offer: OfferFields): void {
     saveMutation.mutate(
       {
         id: procedureId,
         visitId,
-        createdAtMs,
+        createdAtMs: Date.now(),
         fields: CONTACT_FIELDS,
-        fix,
         offer: { ...offer, id: offerId },
       },
       {
-        onError: () => setIsSaving(false),
-        onSuccess() {
-          showToast('success', t(fix ? 'offer.saved' : 'offer.savedWithoutGps'));
+        onSuccess({ hasFix }) {
+          showToast('success', t(hasFix ? 'offer.saved' : 'offer.savedWithoutGps'));
           onSaved(procedureId, offer);
         },
       },
     );
   }
 
-  return { isSaving, submitOffer };
+  return { isSaving: saveMutation.isPending || saveMutation.isSuccess, submitOffer };
 }

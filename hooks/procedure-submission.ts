@@ -35,14 +35,13 @@ export function useProcedureSubmission({
   const { t } = useTranslation();
   const showToast = useShowToast();
   const today = useToday();
-  const saveMutation = useSaveProcedureMutation();
-  const [isSaving, setIsSaving] = useState(false);
+  const saveMutation = useSaveProcedureMutation(location);
   const [rejectedForm, setRejectedForm] = useState<typeof form | null>(null);
 
   const validateForm = (date: string) =>
     validateProcedure(form, { balanceCents: credit.balanceCents, today: date });
 
-  async function submitForm(): Promise<void> {
+  function submitForm(): void {
     const createdAtMs = Date.now();
     const { fields, errors } = validateForm(getLocalDate(createdAtMs, user.timeZone));
 
@@ -53,16 +52,12 @@ export function useProcedureSubmission({
       return;
     }
 
-    setIsSaving(true);
     Keyboard.dismiss();
-    const fix = await location.waitForFix();
-
     saveMutation.mutate(
-      { id, visitId: visit.id, createdAtMs, fields, fix },
+      { id, visitId: visit.id, createdAtMs, fields },
       {
-        onError: () => setIsSaving(false),
-        onSuccess() {
-          showToast('success', t(fix ? 'procedure.saved' : 'procedure.savedWithoutGps'));
+        onSuccess({ hasFix }) {
+          showToast('success', t(hasFix ? 'procedure.saved' : 'procedure.savedWithoutGps'));
           onSaved();
         },
       },
@@ -72,5 +67,9 @@ export function useProcedureSubmission({
   // The fields of a newly selected outcome start without errors.
   const areErrorsShown = rejectedForm?.outcome === form.outcome;
 
-  return { errors: areErrorsShown ? validateForm(today).errors : {}, isSaving, submitForm };
+  return {
+    errors: areErrorsShown ? validateForm(today).errors : {},
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    submitForm,
+  };
 }

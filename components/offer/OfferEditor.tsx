@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 
-import { GpsChip } from '@/components/location/GpsChip';
 import { SaveWarnings } from '@/components/procedure/SaveWarnings';
 import { VisitUnavailableScreen } from '@/components/procedure/VisitUnavailableScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -69,11 +68,6 @@ export function OfferEditor({ detail, products }: OfferEditorProps) {
 
   const stepProps: StepProps = {
     detail,
-    gpsChip: (
-      <View style={styles.gpsChip}>
-        <GpsChip location={location} />
-      </View>
-    ),
     warnings: (
       <>
         {readOnlyReason !== null && (
@@ -87,7 +81,7 @@ export function OfferEditor({ detail, products }: OfferEditorProps) {
       </>
     ),
     isSaving,
-    onSave: (offer) => void submitOffer(offer),
+    onSave: submitOffer,
   };
 
   return (
@@ -118,5 +112,4 @@ export function OfferEditor({ detail, products }: OfferEditorProps) {
 
 const styles = StyleSheet.create({
   step: { flex: 1 },
-  gpsChip: { alignItems: 'center', marginTop: 'auto' },
 });

@@ -117,11 +117,7 @@ export function ProcedureEditor({ detail, draft }: { detail: CreditDetail; draft
         <PhotoStrip photos={editor.photos} onOpenPhotos={openPhotos} />
       </ScreenContent>
       <ScreenFooter>
-        <Button
-          label={t('procedure.save')}
-          isLoading={isSaving}
-          onPress={() => void submitForm()}
-        />
+        <Button label={t('procedure.save')} isLoading={isSaving} onPress={submitForm} />
       </ScreenFooter>
       {isLeaveSheetOpen && (
         <LeaveSheet
