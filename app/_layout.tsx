@@ -1,3 +1,4 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -45,11 +46,13 @@ export default function RootLayout() {
   }
 
   return (
-    <ThemeProvider value={navigationTheme}>
-      <StatusBar style="dark" />
-      <SessionProviders key={session?.user.id} session={session}>
-        <RootStack role={session?.user.role ?? null} />
-      </SessionProviders>
-    </ThemeProvider>
+    <SafeAreaProvider>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="dark" />
+        <SessionProviders key={session?.user.id} session={session}>
+          <RootStack role={session?.user.role ?? null} />
+        </SessionProviders>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

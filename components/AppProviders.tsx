@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PaperIcon } from '@/components/ui/PaperIcon';
 import { paperTheme } from '@/constants/paper-theme';
@@ -28,15 +27,13 @@ export function AppProviders({ services, authStore, children }: AppProvidersProp
     <ServicesContext value={services}>
       <AuthContext value={authStore}>
         <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <LanguageProvider>
-                <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                  {children}
-                </PaperProvider>
-              </LanguageProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
+          <KeyboardProvider>
+            <LanguageProvider>
+              <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                {children}
+              </PaperProvider>
+            </LanguageProvider>
+          </KeyboardProvider>
         </GestureHandlerRootView>
       </AuthContext>
     </ServicesContext>
