@@ -32,3 +32,22 @@ it('keeps the identity of a visit that did not change', async () => {
 
   expect(visitsAfter?.[1]).toBe(visitsBefore?.[1]);
 });
+
+it('refreshes a query whose first fetch is in flight during the write', async () => {
+  const phone = await createTestPhone();
+  const observer = new QueryObserver(createQueryClient(phone.database), {
+    queryKey: createQueryKey('routes', 'observed'),
+    queryFn: async () => {
+      const route = await readRoute(phone);
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+
+      return route;
+    },
+  });
+  observer.subscribe(jest.fn());
+
+  await recordProcedure(phone);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(observer.getCurrentResult().data?.visits).toMatchObject([{ status: 'visited' }]);
+});

@@ -16,7 +16,10 @@ export function createQueryClient(database: Database): QueryClient {
   });
 
   database.watchChanges((topic) => {
-    void queryClient.invalidateQueries({ queryKey: createQueryKey(topic) });
+    const filters = { queryKey: createQueryKey(topic) };
+
+    // Invalidation alone does not restart a first fetch, whose stale result would count as fresh.
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
   });
 
   return queryClient;
