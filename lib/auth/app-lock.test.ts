@@ -9,6 +9,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   app = await createTestApp({ deviceSettings: { isOnline: false, isBiometricAvailable: true } });
   app.authStore.startApp();
+  await jest.advanceTimersByTimeAsync(0);
 });
 
 it('locks on a cold start', async () => {

@@ -1,13 +1,10 @@
-import { getRouteView } from '@/lib/db/route-view';
 import { COLLECTOR, SECOND_COLLECTOR } from '@/test/accounts';
-import { buildRouteBundle } from '@/test/factories';
 import { listSyncStates } from '@/test/field-work';
 import { createAppWithQueue } from '@/test/queued-work';
 import { createTestApp, getOverlayKind, getSession, relaunchApp, signInAs } from '@/test/test-app';
 
 import { getDatabaseKeyName } from './user-database';
 
-const DAY_MS = 86_400_000;
 const KEY_NAME = getDatabaseKeyName(COLLECTOR.id);
 
 beforeEach(() => jest.useFakeTimers());
@@ -64,29 +61,5 @@ describe('database key', () => {
     );
     expect(secondKey).toMatch(/^[0-9a-f]{64}$/);
     expect(secondKey).not.toBe(firstKey);
-  });
-});
-
-describe('purge at launch', () => {
-  it("removes the signed-in user's route after 8 days", async () => {
-    const bundle = buildRouteBundle(COLLECTOR);
-    const app = await createTestApp({ bundles: [bundle] });
-    jest.setSystemTime(Date.now() + 8 * DAY_MS);
-
-    await relaunchApp(app);
-
-    expect(await getRouteView(getSession(app).database, bundle.route)).toBeNull();
-  });
-
-  it('removes the synced photos of a user who is not signed in after 8 days', async () => {
-    const app = await createAppWithQueue(2);
-    app.device.setState({ isOnline: true });
-    await app.authStore.drainQueue();
-    await app.authStore.switchUser();
-    jest.setSystemTime(Date.now() + 8 * DAY_MS);
-
-    await relaunchApp(app);
-
-    expect(await app.services.getPhotoFileStore(COLLECTOR.id).listFileNames()).toEqual([]);
   });
 });

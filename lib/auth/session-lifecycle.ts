@@ -1,11 +1,11 @@
-import { purgeExpiredData } from '@/lib/db/purge';
 import { logError } from '@/lib/device/error-log';
 
 import { findActiveAccount, saveActiveAccount, type Account } from './account-registry';
 import { INITIAL_AUTH_STATE, type AuthRuntime, type AuthState } from './auth-state';
 import { readCredentials, saveCredentials } from './credential-storage';
 import { applyClockReading, type Credentials } from './credentials';
-import { eraseUserData, purgeInactiveUsers } from './user-data';
+import { purgeAllUsers } from './retention';
+import { eraseUserData } from './user-data';
 import { openUserDatabase } from './user-database';
 import { createUserSession } from './user-session';
 
@@ -25,10 +25,9 @@ async function loadSessionState(runtime: AuthRuntime): Promise<Partial<AuthState
     return { status: 'key_lost' };
   }
 
-  // A full disk fails these writes, and must not keep the user from sending the queue.
   const credentials = applyClockReading(storedCredentials, Date.now());
+  // A full disk fails this write, and must not keep the user from sending the queue.
   await saveCredentials(runtime, userId, credentials).catch(logError);
-  await purgeExpiredData(database, services.getPhotoFileStore(userId)).catch(logError);
 
   return {
     status: 'signed_in',
@@ -46,22 +45,21 @@ async function openSession(runtime: AuthRuntime): Promise<void> {
   }
 }
 
-/** Opens the stored session unless it is already open. It stays locked. */
+/** Opens the stored session, locked, unless it is already open. Then applies the retention rule. */
 export function restoreSession(runtime: AuthRuntime): Promise<void> {
   const { services, store, sessionMutex } = runtime;
 
   return sessionMutex.runExclusive(async () => {
-    if (store.getState().session !== null) {
-      return;
+    if (store.getState().session === null) {
+      await openSession(runtime);
+
+      const isRestored = store.getState().session !== null;
+      store.setState({
+        canOfferBiometrics: isRestored && (await services.biometrics.isAvailable()),
+      });
     }
 
-    await openSession(runtime);
-
-    if (store.getState().session !== null) {
-      store.setState({ canOfferBiometrics: await services.biometrics.isAvailable() });
-    }
-
-    await purgeInactiveUsers(runtime);
+    await purgeAllUsers(runtime);
   });
 }
 
@@ -91,6 +89,9 @@ export function activateSession(
     } else {
       await openSession(runtime);
     }
+
+    // A process can run for weeks without a launch, but it needs a password every 12 h.
+    await purgeAllUsers(runtime);
   });
 }
 
