@@ -10,8 +10,9 @@ import { INITIAL_AUTH_STATE, type AuthRuntime, type AuthState } from './auth-sta
 import { enableBiometrics, unlockWithBiometrics, type BiometricLabels } from './biometric-unlock';
 import { updateCredentials } from './credential-storage';
 import { changePassword } from './password-change';
+import { unlockWithPassword } from './password-unlock';
 import { closeSession, resetUserData, restoreSession } from './session-lifecycle';
-import { signIn, unlockWithPassword } from './sign-in';
+import { signIn } from './sign-in';
 import { signOut, switchUser } from './sign-out';
 
 /** The sync engine runs exactly while its session has a token. */

@@ -1,7 +1,7 @@
 import { ApiRequestError } from '@/lib/api/api-error';
 import { COLLECTOR, PASSWORD } from '@/test/accounts';
 import { buildCompany } from '@/test/factories';
-import { createTestApp, getOverlayKind, relaunchApp, signInAs } from '@/test/test-app';
+import { createTestApp, signInAs } from '@/test/test-app';
 
 import { getCredentialsKey } from './credential-storage';
 
@@ -56,16 +56,6 @@ it('stays within the value limit of the secure store with long company details',
   const storedValue = await services.secureStore.getItem(getCredentialsKey(COLLECTOR.id));
 
   expect(storedValue?.length).toBeLessThan(SECURE_STORE_VALUE_LIMIT);
-});
-
-it('unlocks an unexpired session without a sign-in request', async () => {
-  const app = await createTestApp();
-  await relaunchApp(app);
-
-  await app.authStore.unlockWithPassword(PASSWORD);
-
-  expect(getOverlayKind(app)).toBeNull();
-  expect(app.server.requests.filter(({ path }) => path === '/auth/login')).toHaveLength(1);
 });
 
 it('keeps the biometric choice across sign-ins', async () => {

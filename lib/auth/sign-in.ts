@@ -1,118 +1,29 @@
-import { ApiRequestError } from '@/lib/api/api-error';
-import { createApiClient } from '@/lib/api/client';
 import type { LoginRequest } from '@/lib/api/generated';
 
 import { findAccountByEmail } from './account-registry';
-import { getOpenSession, selectOverlayKind, type AuthRuntime } from './auth-state';
-import { readCredentials, saveCredentials } from './credential-storage';
-import { createCredentials, DISABLED_ACCOUNT_CHANGES, getOfflineRefusal } from './credentials';
+import { selectOverlayKind, type AuthRuntime } from './auth-state';
 import { signInOffline } from './offline-sign-in';
-import { createPasswordVerifier, verifyPassword } from './password-verifier';
-import { activateSession } from './session-lifecycle';
+import { attemptOnlineSignIn } from './online-sign-in';
 import { SignInError } from './sign-in-error';
 
-type ServerRefusal = 'wrong_credentials' | 'account_disabled' | 'too_many_attempts';
+/** Asks the server, whatever connectivity reports, and signs in offline if it gives no verdict. */
+export async function signIn(runtime: AuthRuntime, request: LoginRequest): Promise<void> {
+  const onlineResult = await attemptOnlineSignIn(runtime, request);
 
-async function signInOnline(runtime: AuthRuntime, request: LoginRequest): Promise<void> {
-  const api = createApiClient({ ...runtime.services.api, getToken: () => null });
-  const { token, user, company } = await api.login(request);
-
-  const verifier = await createPasswordVerifier(request.password, runtime.services.random);
-  const credentials = createCredentials(token, verifier, Date.now());
-  const { biometricChoice } = (await readCredentials(runtime, user.id)) ?? credentials;
-
-  await activateSession(runtime, { user, company }, { ...credentials, biometricChoice });
-}
-
-/** Returns null when the server gave no verdict on the credentials. */
-function getServerRefusal({ kind, code }: ApiRequestError): ServerRefusal | null {
-  if (kind === 'unauthorized') {
-    return 'wrong_credentials';
-  }
-
-  if (kind === 'account_disabled') {
-    return kind;
-  }
-
-  return code === 'too_many_attempts' ? code : null;
-}
-
-/** What the server has refused must not be accepted offline either. */
-async function recordServerRefusal(
-  runtime: AuthRuntime,
-  { email, password }: LoginRequest,
-  refusal: ServerRefusal,
-): Promise<void> {
-  const account = await findAccountByEmail(runtime.services.preferences, email);
-  const credentials = account && (await readCredentials(runtime, account.user.id));
-
-  if (!account || !credentials) {
+  if (onlineResult === 'signed_in') {
     return;
   }
 
-  if (refusal === 'account_disabled') {
-    await saveCredentials(runtime, account.user.id, {
-      ...credentials,
-      ...DISABLED_ACCOUNT_CHANGES,
-    });
-  }
-
-  if (refusal === 'wrong_credentials' && (await verifyPassword(password, credentials.verifier))) {
-    await saveCredentials(runtime, account.user.id, { ...credentials, verifier: null });
-  }
-}
-
-async function recoverFromApiError(
-  runtime: AuthRuntime,
-  request: LoginRequest,
-  error: ApiRequestError,
-): Promise<void> {
-  const refusal = getServerRefusal(error);
-
-  if (refusal !== null) {
-    await recordServerRefusal(runtime, request, refusal);
-    throw new SignInError(refusal);
-  }
-
-  const isServerFault = error.kind === 'server_unavailable' || error.kind === 'rejected';
-
   // A user who asks to sign in again is already working offline, and needs a token.
   if (selectOverlayKind(runtime.store.getState()) === 'sign_in_requested') {
-    throw new SignInError(isServerFault ? 'server_error' : 'still_offline');
+    throw new SignInError(onlineResult === 'no_connection' ? 'still_offline' : onlineResult);
   }
 
   const account = await findAccountByEmail(runtime.services.preferences, request.email);
 
   if (!account) {
-    throw new SignInError(isServerFault ? 'server_error' : 'no_connection');
+    throw new SignInError(onlineResult);
   }
 
   await signInOffline(runtime, account, request.password);
-}
-
-/** Asks the server, whatever connectivity reports, and signs in offline if it gives no verdict. */
-export async function signIn(runtime: AuthRuntime, request: LoginRequest): Promise<void> {
-  try {
-    await signInOnline(runtime, request);
-  } catch (error) {
-    if (!(error instanceof ApiRequestError)) {
-      throw error;
-    }
-
-    await recoverFromApiError(runtime, request, error);
-  }
-}
-
-/** A session that is only locked needs no new token, so it does not wait for the network. */
-export async function unlockWithPassword(runtime: AuthRuntime, password: string): Promise<void> {
-  const state = runtime.store.getState();
-  const { user, company } = getOpenSession(state);
-  const canCheckOffline =
-    state.credentials !== null && getOfflineRefusal(state.credentials, Date.now()) === null;
-
-  if (selectOverlayKind(state) === 'locked' && canCheckOffline) {
-    await signInOffline(runtime, { user, company }, password);
-  } else {
-    await signIn(runtime, { email: user.email, password });
-  }
 }
