@@ -1,34 +1,39 @@
 import { normalizeText } from './cells/cell.js';
 import { DATE } from './cells/date-cells.js';
 import type { FileColumn } from './header.js';
-import type { ErrorList, RowError } from './import-errors.js';
+import { isDataRow } from './parse-row.js';
 import type { Table } from './tables/table.js';
 
-const VALID_IN_EITHER_ORDER = /^(0?[1-9]|1[0-2])\/(0?[1-9]|1[0-2])\//;
+const UNPADDED_DATE_VALID_IN_EITHER_ORDER = /^(?:(?:[1-9]|1[0-2])\/){2}/;
 
 /**
- * Dates are read day first, as Mexican systems write them: 05/03/2026. Excel in US English writes
- * the same date as 3/5/2026, so that form needs another date of the file to rule out month first.
+ * Dates are read day first, as Mexican systems write them. Excel in US English writes 05/03/2026
+ * as 3/5/2026, so a file whose dates all have that form gets a notice of how they were read.
  */
-export async function checkDateOrder(table: Table, columns: FileColumn[]): Promise<ErrorList> {
-  const dateColumns = columns.filter((column) => column.type === DATE);
-  const errors: RowError[] = [];
+export async function buildDateOrderNotices(
+  table: Table,
+  columns: FileColumn[],
+): Promise<string[]> {
+  let example: string | undefined;
 
-  for await (const { rowNumber, cells } of table.readRows()) {
-    for (const column of dateColumns) {
-      const text = normalizeText(cells[column.index] ?? '');
-      if (!/\d/.test(text)) continue;
-
-      const [, day, month] = VALID_IN_EITHER_ORDER.exec(text) ?? [];
-      if (!day || !month) return { errors: [], totalCount: 0 };
-
-      const isAmbiguous = day !== month && (day.length === 1 || month.length === 1);
-      if (isAmbiguous && errors.length === 0) {
-        const message = "could be month first; write the file's dates as DD/MM/YYYY or YYYY-MM-DD";
-        errors.push({ rowNumber, column, message });
-      }
+  for await (const text of readDateTexts(table, columns)) {
+    if (!UNPADDED_DATE_VALID_IN_EITHER_ORDER.test(text)) {
+      return [];
     }
+
+    example ??= text;
   }
 
-  return { errors, totalCount: errors.length };
+  return example ? [`Dates were read day first: "${example}" is ${DATE.parse(example)}.`] : [];
+}
+
+async function* readDateTexts(table: Table, columns: FileColumn[]) {
+  const dateColumns = columns.filter((column) => column.type === DATE);
+
+  for await (const row of table.readRows()) {
+    if (isDataRow(row, columns)) {
+      const texts = dateColumns.map((column) => normalizeText(row.cells[column.index] ?? ''));
+      yield* texts.filter((text) => /\d/.test(text));
+    }
+  }
 }

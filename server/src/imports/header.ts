@@ -20,7 +20,9 @@ export function matchColumns(columns: ImportColumn[], headerCells: Cell[]): File
 
   return columns.flatMap((column) => {
     const keyword = getKeywords(column).find((candidate) => headerKeywords.includes(candidate));
-    if (keyword === undefined) return [];
+    if (keyword === undefined) {
+      return [];
+    }
 
     const index = headerKeywords.indexOf(keyword);
     const { parse, parseCentavos = parse } = column.type;

@@ -29,7 +29,9 @@ export function mergeErrorLists(lists: ErrorList[]): ErrorList {
 }
 
 function formatError({ rowNumber, column, message }: RowError, row: TableRow): string {
-  if (!column) return `Row ${rowNumber}: ${message}`;
+  if (!column) {
+    return `Row ${rowNumber}: ${message}`;
+  }
 
   const value = normalizeText(row.cells[column.index] ?? '').slice(0, MAX_REPORTED_VALUE_LENGTH);
 
@@ -47,10 +49,14 @@ export async function formatErrorList(
     const rowErrors = errors.filter((error) => error.rowNumber === row.rowNumber);
     lines.push(...rowErrors.map((error) => formatError(error, row)));
 
-    if (lines.length === errors.length) break;
+    if (lines.length === errors.length) {
+      break;
+    }
   }
 
-  if (totalCount > errors.length) lines.push(`... and ${totalCount - errors.length} more`);
+  if (totalCount > errors.length) {
+    lines.push(`... and ${totalCount - errors.length} more`);
+  }
 
   const heading = `Nothing was imported: ${totalCount} ${totalCount === 1 ? 'error' : 'errors'}`;
 

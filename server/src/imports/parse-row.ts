@@ -1,10 +1,9 @@
-import { type Cell, CellError, type CellValue } from './cells/cell.js';
+import { type Cell, CellError, type CellValue, isPlaceholder } from './cells/cell.js';
 import type { FileColumn } from './header.js';
 import type { RowError } from './import-errors.js';
 import type { TableRow } from './tables/table.js';
 
 const BLANK = /^[\s\p{Cc}\u200B]*$/u;
-const EMPTY_PLACEHOLDER = /^(?:-|null|n\/[ad]|s\/d)$/i;
 const TOTALS_LABEL = /^(?:gran )?total(?:es| general)?:?$/i;
 
 export interface ParsedRow {
@@ -20,8 +19,13 @@ function isBlank(cell: Cell = ''): boolean {
 /** Returns false for an empty row, and for a row of totals below a report. */
 export function isDataRow({ cells }: TableRow, columns: FileColumn[]): boolean {
   const firstValue = cells.find((cell) => !isBlank(cell));
-  if (firstValue === undefined) return false;
-  if (!TOTALS_LABEL.test(String(firstValue))) return true;
+  if (firstValue === undefined) {
+    return false;
+  }
+
+  if (!TOTALS_LABEL.test(String(firstValue))) {
+    return true;
+  }
 
   // A product may have the key TOTAL, and then fills its other required cells.
   return columns.every(
@@ -30,10 +34,13 @@ export function isDataRow({ cells }: TableRow, columns: FileColumn[]): boolean {
 }
 
 function parseCell(column: FileColumn, cell: Cell = ''): CellValue {
-  if (column.emptyValue !== undefined && (isBlank(cell) || EMPTY_PLACEHOLDER.test(String(cell)))) {
+  if (column.emptyValue !== undefined && (isBlank(cell) || isPlaceholder(cell))) {
     return column.emptyValue;
   }
-  if (isBlank(cell)) throw new CellError('must not be empty');
+
+  if (isBlank(cell)) {
+    throw new CellError('must not be empty');
+  }
 
   return column.parse(cell);
 }
@@ -54,7 +61,9 @@ export function parseRow(
     try {
       row.values[column.field] = parseCell(column, cells[column.index]);
     } catch (error) {
-      if (!(error instanceof CellError)) throw error;
+      if (!(error instanceof CellError)) {
+        throw error;
+      }
 
       row.errors.push({ rowNumber, column, message: error.message });
     }

@@ -26,8 +26,13 @@ async function* parseBatches(table: Table, columns: FileColumn[]) {
   const batch: ParsedRow[] = [];
 
   for await (const row of table.readRows()) {
-    if (isDataRow(row, columns)) batch.push(parseRow(row, columns, table.header.length));
-    if (batch.length === BATCH_ROW_COUNT) yield batch.splice(0);
+    if (isDataRow(row, columns)) {
+      batch.push(parseRow(row, columns, table.header.length));
+    }
+
+    if (batch.length === BATCH_ROW_COUNT) {
+      yield batch.splice(0);
+    }
   }
 
   yield batch;

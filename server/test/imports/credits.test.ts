@@ -31,6 +31,7 @@ describe('import credits', () => {
 
   it.each([
     ['numero_credito', '4.15E+15', 'was rounded by a spreadsheet'],
+    ['numero_credito', 'N/A', 'is a placeholder for no value'],
     ['fecha_otorgamiento', '31/02/2024', 'is an impossible date'],
     ['fecha_corte', '2099-03-05', 'is more than 90 days in the future'],
     ['monto_original', '40.000', 'is ambiguous'],

@@ -96,7 +96,16 @@ describe('a CSV file is refused', () => {
       CLEAN_CSV.replaceAll('"', ''),
       'Row 2: has 17 cells and the header has 16',
     ],
-    ['an unclosed quote', CLEAN_CSV.replace('Norte"', 'Norte'), 'Quote Not Closed'],
+    [
+      'an unclosed quote',
+      `${CLEAN_CSV}0020881,"Fondo\n\n\n`,
+      'Row 3 has an unclosed or misplaced quote',
+    ],
+    [
+      'a quote that runs into the next row',
+      CLEAN_CSV.replace('Norte"', 'Norte') + DATA_LINE,
+      'Row 2 has an unclosed or misplaced quote',
+    ],
     ['pesos under Cents headers', ENGLISH_HEADER + DATA_LINE, '"32150.75" is not whole centavos'],
   ])('with %s', async (_description, content, message) => {
     const result = await importFile('credits', content);

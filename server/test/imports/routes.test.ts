@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { routes, users, visits } from '../../src/database/schema/index.js';
+import { getOnlyRow } from '../../src/database/database.js';
+import { capturedLocations, routes, users, visits } from '../../src/database/schema/index.js';
 import { createFactories } from '../support/factories.js';
 import { setUpImports } from './import-support.js';
 
@@ -155,6 +157,19 @@ describe('import routes, repeated', () => {
     await importRows('routes', buildRows(ANA, ['A']));
 
     expect(await db.$count(visits, eq(visits.status, 'visited'))).toBe(2);
+  });
+
+  it('keeps a visit that has a captured location', async () => {
+    const visit = await db.select().from(visits).where(eq(visits.creditId, 'B')).then(getOnlyRow);
+    const { collectorId } = await db.select().from(routes).then(getOnlyRow);
+    const location = { lat: 19.4, lng: -99.1, capturedAt: `${DATE}T16:00:00Z` };
+    await db
+      .insert(capturedLocations)
+      .values({ ...location, id: randomUUID(), visitId: visit.id, collectorId });
+
+    await importRows('routes', buildRows(ANA, ['A', 'C']));
+
+    expect(await selectCreditIds(ANA)).toEqual(['A', 'B', 'C']);
   });
 
   it('does not reopen a closed route', async () => {

@@ -75,25 +75,25 @@ describe('import statements', () => {
     expect(await selectConcepts()).toEqual(['Intereses', 'Other credit']);
   });
 
-  it('reads 05/03/2026 day first', async () => {
-    await importRows('statements', [{ ...LINE_ROW, fecha: '05/03/2026' }]);
+  it.each(['05/03/2026', '5/03/2026', '5/3/2026'])('reads %s day first', async (text) => {
+    await importRows('statements', [{ ...LINE_ROW, fecha: text }]);
 
     expect(await selectLines()).toMatchObject([{ date: '2026-03-05' }]);
   });
 
-  it('reads 5/3/2026 day first when another date rules out month first', async () => {
-    await importRows('statements', [
+  it('says how it read 5/3/2026 when no date rules out month first', async () => {
+    const { stdout } = await importRows('statements', [{ ...LINE_ROW, fecha: '5/3/2026' }]);
+
+    expect(stdout).toContain('Dates were read day first: "5/3/2026" is 2026-03-05.');
+  });
+
+  it('does not mention the date order when 25/3/2026 rules out month first', async () => {
+    const { stdout } = await importRows('statements', [
       { ...LINE_ROW, fecha: '5/3/2026' },
       { ...LINE_ROW, fecha: '25/3/2026' },
     ]);
 
-    expect(await selectLines()).toMatchObject([{ date: '2026-03-05' }, { date: '2026-03-25' }]);
-  });
-
-  it('refuses 5/3/2026 when no date rules out month first', async () => {
-    const { stderr } = await importRows('statements', [{ ...LINE_ROW, fecha: '5/3/2026' }]);
-
-    expect(stderr).toContain('Row 2, column fecha: "5/3/2026" could be month first');
+    expect(stdout).toBe('Imported statement lines: 2 created, 0 updated, 0 unchanged.\n');
   });
 
   it('refuses an unknown credit', async () => {

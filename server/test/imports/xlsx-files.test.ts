@@ -14,7 +14,9 @@ function buildSheet(row: object) {
 
 function buildWorkbook(...sheets: unknown[][][]): Buffer {
   const workbook = utils.book_new();
-  for (const rows of sheets) utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows));
+  for (const rows of sheets) {
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows));
+  }
 
   return write(workbook, { type: 'buffer', compression: true });
 }
@@ -56,6 +58,12 @@ describe('a workbook gives the same result as the clean CSV file', () => {
     ]);
 
     expect(await selectCredits()).toMatchObject([STORED_CREDIT]);
+  });
+
+  it('with spaces around a placeholder for no value', async () => {
+    await importCreditSheets(buildSheet({ ...CREDIT_ROW, fecha_ultimo_pago: ' N/A ' }));
+
+    expect(await selectCredits()).toMatchObject([{ lastPaymentOn: null }]);
   });
 
   it('with a cover sheet before the table', async () => {
@@ -101,6 +109,14 @@ describe('a workbook is refused', () => {
     const { stderr } = await importCreditSheets(sheet);
 
     expect(stderr).toContain('Row 2, column monto_ultimo_pago: "#REF!"');
+  });
+
+  it('with a date cell that is out of range', async () => {
+    const sheet = buildSheet({ ...CREDIT_ROW, fecha_corte: { t: 'n', v: 5e9, z: 'dd/mm/yyyy' } });
+
+    const { stderr } = await importCreditSheets(sheet);
+
+    expect(stderr).toContain('Row 2, column fecha_corte: "#NUM!" is not a date');
   });
 
   it('with the table on two sheets', async () => {

@@ -1,6 +1,7 @@
 import { centsSchema } from '../../common/field.schemas.js';
 import { CellError, normalizeText, type Cell, type CellType } from './cell.js';
 import { normalizeSign } from './number-cells.js';
+import { multiplyByHundred } from './spreadsheet-numbers.js';
 
 const CURRENCY_PREFIX = /^([-−(]?) ?(?:MXN ?\$?|MX\$|\$) ?/i;
 const CURRENCY_SUFFIX = / ?(?:MXN|M\.? ?N\.?|pesos|\$)$/i;
@@ -14,13 +15,15 @@ const SCIENTIFIC_AMOUNT = /^-?\d(?:\.(\d+))?e([-+]?\d+)$/i;
 
 /** A formula can leave fractions of a centavo. They round as the spreadsheet displays them. */
 function roundToCentavos(pesos: number): number {
-  return Math.sign(pesos) * Math.round(Number((Math.abs(pesos) * 100).toPrecision(15)));
+  return Math.sign(pesos) * Math.round(multiplyByHundred(Math.abs(pesos)));
 }
 
 function parsePesoText(cell: string): number {
   const bareText = normalizeText(cell).replace(CURRENCY_PREFIX, '$1').replace(CURRENCY_SUFFIX, '');
   const text = normalizeSign(bareText);
-  if (text === ACCOUNTING_ZERO) return 0;
+  if (text === ACCOUNTING_ZERO) {
+    return 0;
+  }
 
   if (AMBIGUOUS_AMOUNT.test(text)) {
     throw new CellError('is ambiguous; write it with 2 decimals, as in 1500.00');
@@ -29,13 +32,17 @@ function parsePesoText(cell: string): number {
   const [, decimals = '', exponent] = SCIENTIFIC_AMOUNT.exec(text) ?? [];
   if (exponent !== undefined) {
     const hasCentavos = decimals.length - Number(exponent) >= 2;
-    if (!hasCentavos) throw new CellError('may have been rounded; write it with 2 decimals');
+    if (!hasCentavos) {
+      throw new CellError('may have been rounded; write it with 2 decimals');
+    }
 
     return roundToCentavos(Number(text));
   }
 
   const match = DECIMAL_POINT_AMOUNT.exec(text) ?? DECIMAL_COMMA_AMOUNT.exec(text);
-  if (!match) throw new CellError('is not an amount in pesos with at most 2 decimals');
+  if (!match) {
+    throw new CellError('is not an amount in pesos with at most 2 decimals');
+  }
 
   const [, sign = '', pesos = '', centavos = ''] = match;
 
@@ -57,7 +64,10 @@ function parseCentavos(cell: Cell): number {
 
 function createAmountType({ allowsNegative }: { allowsNegative: boolean }): CellType {
   function requireAmountRange(cents: number): number {
-    if (cents < 0 && !allowsNegative) throw new CellError('must not be negative');
+    if (cents < 0 && !allowsNegative) {
+      throw new CellError('must not be negative');
+    }
+
     if (!centsSchema.safeParse(Math.abs(cents)).success) {
       throw new CellError('is above $999,999,999.99');
     }

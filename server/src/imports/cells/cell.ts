@@ -1,3 +1,5 @@
+const PLACEHOLDER = /^(?:-|null|n\/[ad]|s\/d)$/i;
+
 /** The text of a CSV field or workbook cell, or the value of a numeric workbook cell. */
 export type Cell = string | number;
 
@@ -13,6 +15,11 @@ export interface CellType {
 
 /** A cell that cannot be parsed. The caller adds the row, the column and the value. */
 export class CellError extends Error {}
+
+/** Whether the cell holds what reports write for no value, such as `N/A`. */
+export function isPlaceholder(cell: Cell): boolean {
+  return PLACEHOLDER.test(String(cell));
+}
 
 /** Composes accents, and turns each run of whitespace and control characters into one space. */
 export function normalizeText(cell: Cell): string {

@@ -25,7 +25,9 @@ const COMPACT = /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/;
 const DAY_FIRST = /^(?<day>\d{1,2})[-/. ](?<month>\d{1,2}|[a-z]+)\.?[-/. ](?<year>\d{4}|\d{2})$/;
 
 function parseYear(text: string): number {
-  if (text.length === 4) return Number(text);
+  if (text.length === 4) {
+    return Number(text);
+  }
 
   const year = 1900 + Number(text);
 

@@ -11,7 +11,9 @@ export function normalizeSign(text: string): string {
 
 function parseDecimal(cell: Cell): number {
   const text = normalizeSign(normalizeText(cell));
-  if (!DECIMAL.test(text)) throw new CellError('is not a number');
+  if (!DECIMAL.test(text)) {
+    throw new CellError('is not a number');
+  }
 
   return Number(text.replace(',', '.'));
 }
@@ -27,7 +29,9 @@ function parseInteger(cell: Cell): number {
 }
 
 function requireRange(value: number, min: number, max: number): number {
-  if (value < min || value > max) throw new CellError(`must be between ${min} and ${max}`);
+  if (value < min || value > max) {
+    throw new CellError(`must be between ${min} and ${max}`);
+  }
 
   return value;
 }
@@ -39,7 +43,10 @@ function parsePercent(cell: Cell): number {
   if (!text.endsWith('%') && percent > 0 && percent < 1) {
     throw new CellError('could be a fraction or a percentage; write it with %, as in 40%');
   }
-  if (Number(percent.toFixed(2)) !== percent) throw new CellError('has more than 2 decimals');
+
+  if (Number(percent.toFixed(2)) !== percent) {
+    throw new CellError('has more than 2 decimals');
+  }
 
   return percent;
 }

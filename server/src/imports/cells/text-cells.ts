@@ -1,11 +1,17 @@
-import { CellError, normalizeKeyword, normalizeText, type Cell, type CellType } from './cell.js';
+import {
+  CellError,
+  isPlaceholder,
+  normalizeKeyword,
+  normalizeText,
+  type Cell,
+  type CellType,
+} from './cell.js';
+import { MAX_EXACT_SPREADSHEET_INTEGER } from './spreadsheet-numbers.js';
 
 const MAX_KEY_LENGTH = 64;
 const MAX_TEXT_LENGTH = 500;
 const VISIBLE_PHONE_DIGIT_COUNT = 4;
 
-// Spreadsheets keep 15 significant digits and replace the rest with zeros.
-const MAX_EXACT_SPREADSHEET_INTEGER = 999_999_999_999_999;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 
@@ -18,8 +24,13 @@ const PHONE_SUFFIX = /(?:ext|[/;]).*$|(?<=^\d+)\.00?$/i;
 function parseText(cell: Cell, maxLength: number): string {
   const text = normalizeText(cell);
 
-  if (SPREADSHEET_ERROR.test(text)) throw new CellError('is a spreadsheet error');
-  if (text.length > maxLength) throw new CellError(`is longer than ${maxLength} characters`);
+  if (SPREADSHEET_ERROR.test(text)) {
+    throw new CellError('is a spreadsheet error');
+  }
+
+  if (text.length > maxLength) {
+    throw new CellError(`is longer than ${maxLength} characters`);
+  }
 
   return text;
 }
@@ -34,6 +45,9 @@ function assertDigitsIntact(cell: Cell): void {
 
 function parseKey(cell: Cell): string {
   assertDigitsIntact(cell);
+  if (isPlaceholder(cell)) {
+    throw new CellError('is a placeholder for no value');
+  }
 
   return parseText(cell, MAX_KEY_LENGTH).replace(TEXT_MARKER, '$1$2');
 }
@@ -43,7 +57,9 @@ function maskPhone(cell: Cell): string | null {
 
   const firstNumber = parseText(cell, MAX_TEXT_LENGTH).replace(PHONE_SUFFIX, '');
   const digits = firstNumber.replace(/\D/g, '');
-  if (digits.length < VISIBLE_PHONE_DIGIT_COUNT) return null;
+  if (digits.length < VISIBLE_PHONE_DIGIT_COUNT) {
+    return null;
+  }
 
   return `•• •••• ${digits.slice(-VISIBLE_PHONE_DIGIT_COUNT)}`;
 }

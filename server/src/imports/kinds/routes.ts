@@ -21,8 +21,12 @@ const WITH_FILE_ROUTES = sql`
       routes.downloaded_at is null and not exists (
         select from visits
         left join reassignments on reassignments.new_visit_id = visits.id
-        where visits.route_id = routes.id
-          and (visits.status <> 'pending' or reassignments.new_visit_id is not null)
+        left join captured_locations on captured_locations.visit_id = visits.id
+        where visits.route_id = routes.id and (
+          visits.status <> 'pending'
+          or reassignments.new_visit_id is not null
+          or captured_locations.id is not null
+        )
       ) as is_replaceable
     from routes
     join users on users.id = routes.collector_id
@@ -129,6 +133,7 @@ async function buildNotices(transaction: Transaction): Promise<string[]> {
   if (appendOnlyCount > 0) {
     notices.push(`Routes that only gain visits (downloaded or reassigned): ${appendOnlyCount}.`);
   }
+
   if (closedCount > 0) {
     notices.push(`Routes that are already closed, and so read-only: ${closedCount}.`);
   }

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { parse, type Options } from 'csv-parse';
+import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -78,9 +78,20 @@ async function* readRows(filePath: string, encoding: string, header: HeaderCandi
   try {
     let rowNumber = header.rowNumber;
     for await (const cells of records) {
-      if (rowNumber > header.rowNumber) yield { rowNumber, cells };
+      if (rowNumber > header.rowNumber) {
+        yield { rowNumber, cells };
+      }
       rowNumber += 1;
     }
+  } catch (error) {
+    // csv-parse names the line where it stopped, which can be far below the opening quote.
+    if (error instanceof CsvError) {
+      const rowNumber = header.rowNumber + parser.info.records;
+
+      throw new Error(`Row ${rowNumber} has an unclosed or misplaced quote`, { cause: error });
+    }
+
+    throw error;
   } finally {
     file.destroy();
   }

@@ -7,8 +7,13 @@ import { openXlsxTable } from './xlsx-table.js';
 /** Opens a CSV or XLSX file. The table is empty when no row holds a column name. */
 export async function openTable(filePath: string, scoreHeader: HeaderScorer): Promise<Table> {
   const stats = await stat(filePath);
-  if (!stats.isFile()) throw new Error(`${filePath} is not a file`);
-  if (stats.size === 0) throw new Error(`${filePath} is empty`);
+  if (!stats.isFile()) {
+    throw new Error(`${filePath} is not a file`);
+  }
+
+  if (stats.size === 0) {
+    throw new Error(`${filePath} is empty`);
+  }
   assertSizeWithinLimit(filePath, stats.size);
 
   const openFormat = extname(filePath).toLowerCase() === '.xlsx' ? openXlsxTable : openCsvTable;

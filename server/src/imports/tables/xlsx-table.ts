@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
-// SheetJS exposes number formats, which tell 40% from 0.4 and 0048213 from 48213.
 import { read, utils, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import yauzl from 'yauzl';
 import type { Cell } from '../cells/cell.js';
+import { MAX_EXACT_SPREADSHEET_INTEGER, multiplyByHundred } from '../cells/spreadsheet-numbers.js';
 import {
   assertSizeWithinLimit,
   findHeaderRow,
@@ -48,15 +48,36 @@ async function readWorkbook(filePath: string): Promise<WorkBook> {
   }
 }
 
-function convertCell(cell: CellObject | undefined): Cell {
-  if (cell?.t === 'e') return utils.format_cell(cell) || '#VALUE!';
-  if (cell?.v === undefined) return '';
-  if (cell.v instanceof Date) return cell.v.toISOString().slice(0, 10);
-  if (typeof cell.v !== 'number') return String(cell.v);
+/** A date format on a large number, such as a phone number, gives an invalid Date. */
+function convertDate(date: Date): string {
+  return Number.isNaN(date.getTime()) ? '#NUM!' : date.toISOString().slice(0, 10);
+}
 
+function convertCell(cell: CellObject | undefined): Cell {
+  if (cell?.t === 'e') {
+    return utils.format_cell(cell) || '#VALUE!';
+  }
+
+  if (cell?.v === undefined) {
+    return '';
+  }
+
+  if (cell.v instanceof Date) {
+    return convertDate(cell.v);
+  }
+
+  if (typeof cell.v !== 'number') {
+    return String(cell.v).trim();
+  }
+
+  // Only the number format tells 40% from 0.4, and 0010452 from 10452.
   const format = String(cell.z).replace(LITERAL_FORMAT_TEXT, '');
-  if (format.includes('%')) return `${Number((cell.v * 100).toPrecision(15))}%`;
-  if (Number.isInteger(cell.v) && ZERO_PADDED_FORMAT.test(format) && cell.v < 1e15) {
+  if (format.includes('%')) {
+    return `${multiplyByHundred(cell.v)}%`;
+  }
+
+  const isExactInteger = Number.isInteger(cell.v) && cell.v <= MAX_EXACT_SPREADSHEET_INTEGER;
+  if (isExactInteger && ZERO_PADDED_FORMAT.test(format)) {
     return utils.format_cell(cell);
   }
 
@@ -72,13 +93,17 @@ function openSheet(sheet: WorkSheet, scoreHeader: HeaderScorer): Table | undefin
   }));
 
   const header = findHeaderRow(candidates, scoreHeader);
-  if (!header) return undefined;
+  if (!header) {
+    return undefined;
+  }
 
   return {
     header: header.cells,
     *readRows() {
       for (const [index, row] of rows.entries()) {
-        if (!row || index < header.rowNumber) continue;
+        if (!row || index < header.rowNumber) {
+          continue;
+        }
 
         const cells = Array.from(row.slice(0, header.cells.length), convertCell);
         yield { rowNumber: index + 1, cells };
