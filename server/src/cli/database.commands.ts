@@ -1,7 +1,9 @@
 import type { Command } from 'commander';
 import { DATABASE } from '../database/database.module.js';
 import { runMigrations } from '../database/migrations.js';
-import { type CliContext, printLine, withUnmigratedApplication } from './cli-context.js';
+import { withUnmigratedApplication } from './application.js';
+import type { CliContext } from './cli-context.js';
+import { printLine } from './output.js';
 
 export function addDatabaseCommands(program: Command, context: CliContext): void {
   program

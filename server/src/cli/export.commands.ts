@@ -1,8 +1,10 @@
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
 import { ExportsService } from '../exports/exports.service.js';
-import { type CliContext, printLine, withApplication, withProgress } from './cli-context.js';
+import { withApplication } from './application.js';
+import type { CliContext } from './cli-context.js';
 import { parseDate } from './option-parsers.js';
+import { printLine, withProgress } from './output.js';
 
 interface ExportOptions {
   from: string;
@@ -12,7 +14,9 @@ interface ExportOptions {
 }
 
 async function exportProcedures(context: CliContext, { from, to, client, output }: ExportOptions) {
-  if (from > to) throw new Error(`--from ${from} is after --to ${to}`);
+  if (from > to) {
+    throw new Error(`--from ${from} is after --to ${to}`);
+  }
 
   const filter = { fromDate: from, toDate: to, clientName: client };
   const outputPath = resolve(context.workingDirectory, output);

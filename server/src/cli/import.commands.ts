@@ -3,7 +3,9 @@ import type { Command } from 'commander';
 import type { ImportDefinition } from '../imports/import-definition.js';
 import { ImportsService } from '../imports/imports.service.js';
 import { IMPORT_DEFINITIONS } from '../imports/kinds/index.js';
-import { type CliContext, printLine, withApplication, withProgress } from './cli-context.js';
+import { withApplication } from './application.js';
+import type { CliContext } from './cli-context.js';
+import { printLine, withProgress } from './output.js';
 
 interface ImportOptions {
   dryRun?: boolean;
@@ -28,11 +30,15 @@ async function importFile(
     `${summary.updatedCount} updated`,
     `${summary.unchangedCount} unchanged`,
   ];
-  if (summary.removedCount > 0) counts.push(`${summary.removedCount} removed`);
+  if (summary.removedCount > 0) {
+    counts.push(`${summary.removedCount} removed`);
+  }
 
   const action = isDryRun ? 'Dry run, nothing written. Would import' : 'Imported';
   printLine(context, `${action} ${definition.recordName}: ${counts.join(', ')}.`);
-  for (const notice of summary.notices) printLine(context, notice);
+  for (const notice of summary.notices) {
+    printLine(context, notice);
+  }
 }
 
 export function addImportCommands(program: Command, context: CliContext): void {

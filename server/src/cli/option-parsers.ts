@@ -8,7 +8,9 @@ const MAX_NAME_LENGTH = 120;
 function createOptionParser<Value>(schema: z.ZodType<Value>, expectation: string) {
   return (text: string): Value => {
     const result = schema.safeParse(text);
-    if (!result.success) throw new InvalidArgumentError(`Expected ${expectation}.`);
+    if (!result.success) {
+      throw new InvalidArgumentError(`Expected ${expectation}.`);
+    }
 
     return result.data;
   };

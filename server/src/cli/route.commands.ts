@@ -1,8 +1,10 @@
 import type { Command } from 'commander';
 import { RouteClosingService } from '../routes/route-closing.service.js';
 import { UsersService } from '../users/users.service.js';
-import { type CliContext, printLine, withApplication } from './cli-context.js';
+import { withApplication } from './application.js';
+import type { CliContext } from './cli-context.js';
 import { parseDate, parseEmail } from './option-parsers.js';
+import { printLine } from './output.js';
 
 interface CloseOptions {
   date: string;

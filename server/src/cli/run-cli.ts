@@ -9,8 +9,13 @@ import { addUserCommands } from './user.commands.js';
 
 function describeError(error: unknown): string {
   // Drizzle's own message lists the query's parameters, which are borrower data.
-  if (error instanceof DrizzleQueryError) return `Query failed: ${describeError(error.cause)}`;
-  if (!(error instanceof Error)) return String(error);
+  if (error instanceof DrizzleQueryError) {
+    return `Query failed: ${describeError(error.cause)}`;
+  }
+
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
 
   return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
 }
@@ -37,7 +42,9 @@ export async function runCli(args: string[], context: CliContext): Promise<numbe
     return 0;
   } catch (error) {
     // Commander has already printed its message, or the help.
-    if (error instanceof CommanderError) return error.exitCode;
+    if (error instanceof CommanderError) {
+      return error.exitCode;
+    }
 
     context.stderr.write(`error: ${describeError(error)}\n`);
 

@@ -1,9 +1,12 @@
 import { type Command, Option } from 'commander';
+import type { UserRole } from '../auth/auth.schemas.js';
 import { userRole } from '../database/schema/index.js';
 import { generatePassword } from '../users/generate-password.js';
 import { UsersService } from '../users/users.service.js';
-import { type CliContext, printLine, withApplication } from './cli-context.js';
+import { withApplication } from './application.js';
+import type { CliContext } from './cli-context.js';
 import { parseEmail, parseName, parseTimeZone } from './option-parsers.js';
+import { printLine, printTable } from './output.js';
 import { readPassword } from './password-input.js';
 
 interface UserOptions {
@@ -22,7 +25,7 @@ interface UpdateOptions extends UserOptions {
 
 interface CreateOptions extends UpdateOptions, PasswordOptions {
   name: string;
-  role: (typeof userRole.enumValues)[number];
+  role: UserRole;
 }
 
 function withUsers<Result>(
@@ -41,12 +44,13 @@ async function createUser(context: CliContext, options: CreateOptions) {
   );
 
   printLine(context, `Created ${role} ${email}.`);
-  if (!options.passwordStdin) printLine(context, `Password (shown only once): ${password}`);
+  if (!options.passwordStdin) {
+    printLine(context, `Password (shown only once): ${password}`);
+  }
 }
 
 async function listUsers(context: CliContext, { email }: Partial<UserOptions>) {
-  const allUsers = await withUsers(context, (users) => users.listUsers());
-  const listedUsers = allUsers.filter((user) => email === undefined || user.email === email);
+  const listedUsers = await withUsers(context, (users) => users.listUsers(email));
 
   const header = ['EMAIL', 'NAME', 'ROLE', 'SUPERVISOR', 'TIME ZONE', 'STATUS'];
   const rows = listedUsers.map((user) => [
@@ -57,14 +61,8 @@ async function listUsers(context: CliContext, { email }: Partial<UserOptions>) {
     user.timeZone,
     user.active ? 'active' : 'disabled',
   ]);
-  const widths = header.map((title, index) =>
-    Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),
-  );
 
-  const lines = [header, ...rows].map((row) =>
-    row.map((cell, index) => cell.padEnd(widths[index] ?? 0)).join('  '),
-  );
-  printLine(context, lines.map((line) => line.trimEnd()).join('\n'));
+  printTable(context, header, rows);
 }
 
 async function updateUser(context: CliContext, options: UpdateOptions) {
@@ -98,7 +96,9 @@ async function resetPassword(context: CliContext, { email, passwordStdin }: Pass
   await withUsers(context, (users) => users.resetPassword(email, password));
 
   printLine(context, `Reset the password of ${email} and revoked its sessions.`);
-  if (!passwordStdin) printLine(context, `Password (shown only once): ${password}`);
+  if (!passwordStdin) {
+    printLine(context, `Password (shown only once): ${password}`);
+  }
 }
 
 export function addUserCommands(program: Command, context: CliContext): void {

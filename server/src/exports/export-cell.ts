@@ -9,7 +9,9 @@ export type ExportCell =
 const MS_PER_MINUTE = 60_000;
 
 export function buildAmountCell(cents: number | null | undefined): ExportCell {
-  if (cents === null || cents === undefined) return null;
+  if (cents === null || cents === undefined) {
+    return null;
+  }
 
   const pesos = cents / 100;
 

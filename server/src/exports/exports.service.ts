@@ -1,5 +1,5 @@
-import { rename, rm } from 'node:fs/promises';
-import { extname } from 'node:path';
+import { access, constants, rename, rm } from 'node:fs/promises';
+import { dirname, extname } from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { type Database, runTransaction, type Transaction } from '../database/database.js';
 import { DATABASE } from '../database/database.module.js';
@@ -16,6 +16,14 @@ import { writeWorkbook } from './write-workbook.js';
 
 // A workbook is built in memory. CSV is streamed and has no limit.
 const MAX_WORKBOOK_PROCEDURE_COUNT = 100_000;
+
+async function assertDirectoryWritable(directory: string): Promise<void> {
+  try {
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`Cannot write to the directory ${directory}`, { cause: error });
+  }
+}
 
 async function writeReport(
   transaction: Transaction,
@@ -56,7 +64,11 @@ export class ExportsService {
     if (extension !== '.csv' && extension !== '.xlsx') {
       throw new Error(`The output file must end in .csv or .xlsx, received ${outputPath}`);
     }
-    if (filter.clientName !== undefined) await this.assertClientExists(filter.clientName);
+
+    await assertDirectoryWritable(dirname(outputPath));
+    if (filter.clientName !== undefined) {
+      await this.assertClientExists(filter.clientName);
+    }
 
     // A failed export must leave neither a partial report nor a damaged earlier one.
     const temporaryPath = `${outputPath}.${process.pid}.tmp`;

@@ -1,14 +1,13 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import type { UserRole } from '../auth/auth.schemas.js';
 import { hashPassword } from '../auth/password.js';
 import { type Database, runTransaction } from '../database/database.js';
 import { DATABASE } from '../database/database.module.js';
 import { NOW } from '../database/schema/columns.js';
 import { routes, sessions, users } from '../database/schema/index.js';
 import { buildClosingTime } from '../routes/closing-time.js';
-
-type UserRole = (typeof users.$inferSelect)['role'];
 
 interface UserChanges {
   fullName?: string;
@@ -36,10 +35,14 @@ export class UsersService {
       .onConflictDoNothing({ target: users.email })
       .returning({ id: users.id });
 
-    if (createdUsers.length === 0) throw new Error(`User ${user.email} already exists`);
+    if (createdUsers.length === 0) {
+      throw new Error(`User ${user.email} already exists`);
+    }
   }
 
-  listUsers() {
+  /** Lists every user, or only the one with `email`. */
+  async listUsers(email?: string) {
+    const user = email === undefined ? undefined : await this.getUser(email);
     const supervisors = alias(users, 'supervisors');
 
     return this.db
@@ -53,6 +56,7 @@ export class UsersService {
       })
       .from(users)
       .leftJoin(supervisors, eq(supervisors.id, users.supervisorId))
+      .where(user && eq(users.id, user.id))
       .orderBy(users.email);
   }
 
@@ -63,7 +67,10 @@ export class UsersService {
       .from(users)
       .where(eq(users.email, email));
 
-    if (!user) throw new Error(`User ${email} does not exist`);
+    if (!user) {
+      throw new Error(`User ${email} does not exist`);
+    }
+
     if (expectedRole && user.role !== expectedRole) {
       throw new Error(`User ${email} is a ${user.role}, not a ${expectedRole}`);
     }
@@ -101,7 +108,9 @@ export class UsersService {
   async enableUser(email: string): Promise<void> {
     const { id, active } = await this.getUser(email);
 
-    if (!active) await this.updateAndRevokeSessions(id, { active: true });
+    if (!active) {
+      await this.updateAndRevokeSessions(id, { active: true });
+    }
   }
 
   async resetPassword(email: string, password: string): Promise<void> {
@@ -118,10 +127,18 @@ export class UsersService {
   }
 
   private async findSupervisorId(role: UserRole, supervisorEmail?: string) {
-    if (supervisorEmail === undefined) return undefined;
-    if (role !== 'collector') throw new Error('Only a collector can have a supervisor');
+    if (supervisorEmail === undefined) {
+      return undefined;
+    }
+
+    if (role !== 'collector') {
+      throw new Error('Only a collector can have a supervisor');
+    }
 
     const supervisor = await this.getUser(supervisorEmail, 'supervisor');
+    if (!supervisor.active) {
+      throw new Error(`Supervisor ${supervisorEmail} is disabled`);
+    }
 
     return supervisor.id;
   }

@@ -169,7 +169,7 @@ describe('export procedures as XLSX', () => {
 describe('export procedures refuses', () => {
   it.each([
     ['--output report.pdf', 'The output file must end in .csv or .xlsx'],
-    ['--output absent/report.csv', 'no such file or directory'],
+    ['--output absent/report.csv', `Cannot write to the directory ${join(directory, 'absent')}`],
     ['--output report.csv --to 2026-12-31', '--from 2027-01-01 is after --to 2026-12-31'],
     ['--output report.csv --client Fondo', 'Known clients: "Fondo Altiplano"'],
   ])('%s', async (options, message) => {

@@ -120,6 +120,17 @@ describe('users update', () => {
     expect(response.body.user.supervisorId).toBe(newSupervisor.id);
   });
 
+  it('refuses a disabled supervisor', async () => {
+    await api.createUser({ email: ANA });
+    const supervisor = await api.createUser({ role: 'supervisor', active: false });
+
+    const { stderr } = await runCommand(
+      `users update --email ${ANA} --supervisor ${supervisor.email}`,
+    );
+
+    expect(stderr).toBe(`error: Supervisor ${supervisor.email} is disabled\n`);
+  });
+
   it("moves an open route's closing to midnight in the new time zone", async () => {
     const collector = await api.createUser();
     await api.createRoute(collector, { date: '2099-01-15' });
@@ -186,7 +197,7 @@ describe('users reset-password', () => {
   });
 });
 
-it.each(['update --name Zoe', 'disable', 'enable', 'reset-password'])(
+it.each(['list', 'update --name Zoe', 'disable', 'enable', 'reset-password'])(
   'users %s refuses an unknown email',
   async (command) => {
     const result = await runCommand(`users ${command} --email zoe@example.com`);
