@@ -34,10 +34,10 @@ test('shows a partly kept promise on the card, in Credit Detail and in History',
 
   await app.downloadRoute();
 
-  await page.getByRole('button', { name: 'Promesa parcial' }).click();
+  await page.getByRole('button', { name: 'Cumplió en parte' }).click();
   await expect(page.getByText('Pagó $500.00 de los $2,000.00 que prometió')).toBeVisible();
   await page.getByRole('tab', { name: 'Historial' }).click();
-  await expect(page.getByText('Promesa parcial').filter({ visible: true })).toHaveCount(1);
+  await expect(page.getByText('Cumplió en parte').filter({ visible: true })).toHaveCount(1);
 });
 
 test('does not call a promise broken while the balance is older than its date', async ({

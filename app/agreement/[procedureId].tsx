@@ -1,29 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { AgreementContent } from '@/components/agreement/AgreementContent';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import { useAgreementQuery } from '@/hooks/agreements';
-import { useGoBack } from '@/hooks/navigation';
 import { useTranslation } from '@/hooks/translation';
 
 export default function AgreementRoute() {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { procedureId } = useLocalSearchParams<{ procedureId: string }>();
   const agreementQuery = useAgreementQuery(procedureId);
 
   const notFoundState = (
-    <EmptyState
+    <UnavailableState
       icon="document-text-outline"
       title={t('agreement.notFound.title')}
       message={t('agreement.notFound.message')}
-    >
-      <Button label={t('common.back')} onPress={goBack} />
-    </EmptyState>
+    />
   );
 
   return (

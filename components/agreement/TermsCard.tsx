@@ -1,12 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 
 import { QuoteFigures } from '@/components/offer/QuoteFigures';
 import { PRODUCT_ICONS } from '@/components/offer/product-icons';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/Tile';
-import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { SummaryHeading } from '@/components/ui/SummaryHeading';
 import { useTranslation } from '@/hooks/translation';
 import type { Quote } from '@/lib/domain/offers';
 
@@ -15,23 +11,12 @@ export function TermsCard({ quote }: { quote: Quote }) {
 
   return (
     <Card variant="summary">
-      <View style={styles.heading}>
-        <IconTile icon={PRODUCT_ICONS[quote.appliedKind]} tone="onPrimary" />
-        <View style={styles.names}>
-          <AppText variant="item" color={colors.onPrimary}>
-            {quote.productName}
-          </AppText>
-          <AppText variant="caption" color={colors.onPrimarySecondary}>
-            {t(`terms.productKind.${quote.appliedKind}`)}
-          </AppText>
-        </View>
-      </View>
+      <SummaryHeading
+        icon={PRODUCT_ICONS[quote.appliedKind]}
+        title={quote.productName}
+        subtitle={t(`terms.productKind.${quote.appliedKind}`)}
+      />
       <QuoteFigures quote={quote} variant="summary" />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
-});

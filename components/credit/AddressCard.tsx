@@ -24,7 +24,7 @@ export function AddressCard({
   const isNarrow = useIsNarrowWindow();
   const { street, locality } = splitAddress(borrower.addressText);
   const isPinRegistered = borrower.capturedAt === null && getRegisteredPoint(borrower) !== null;
-  const statusChip = <VisitStatusChip status={visit.status} />;
+  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrow} />;
 
   return (
     <Card>

@@ -1,17 +1,15 @@
 import { useRouter } from 'expo-router';
 
-import { Banner } from '@/components/ui/Banner';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useReadOnlyReason } from '@/hooks/read-only-reason';
-import { useTranslation } from '@/hooks/translation';
 import type { CreditDetail } from '@/lib/db/credits';
 
 import { AddressDistanceChip } from './AddressDistanceChip';
 import { CreditTabs } from './CreditTabs';
+import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { ProcedureButton, SecondaryVisitActions } from './VisitActions';
 
 export function CollectorCreditDetail({ detail }: { detail: CreditDetail }) {
-  const { t } = useTranslation();
   const router = useRouter();
   const { visit, borrower, hasDraft } = detail;
   const readOnlyReason = useReadOnlyReason(detail);
@@ -30,11 +28,7 @@ export function CollectorCreditDetail({ detail }: { detail: CreditDetail }) {
       />
       <ScreenFooter>
         {isReadOnly ? (
-          <Banner
-            tone="warning"
-            icon="lock-closed"
-            message={t(readOnlyReason === 'closed' ? 'route.closed' : 'credit.reassigned')}
-          />
+          <ReadOnlyBanner reason={readOnlyReason} />
         ) : (
           <SecondaryVisitActions visitId={visit.id} />
         )}

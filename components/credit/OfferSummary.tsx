@@ -31,7 +31,7 @@ export function OfferSummary({ offer }: { offer: Offer }) {
         <Chip tone={RESPONSE_TONES[response]} label={t(`terms.offerResponse.${response}`)} />
       </View>
       <View style={styles.terms}>
-        {termMonths !== null && paymentCents !== null && (
+        {termMonths !== null && paymentCents !== null && paymentCents > 0 && (
           <AppText>
             {t('credit.offer.payments', { count: termMonths, amount: formatMoney(paymentCents) })}
           </AppText>

@@ -2,9 +2,11 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SquarePin } from '@/components/map/Pin';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, tones } from '@/constants/colors';
-import { radius } from '@/constants/spacing';
+import { POSITION_Z_INDEX } from '@/constants/map';
+import { radius, spacing } from '@/constants/spacing';
 import { useServices } from '@/context/services';
 import { useTranslation } from '@/hooks/translation';
 import type { LocationFix, MapHandle, MapMarker } from '@/lib/device/services';
@@ -48,13 +50,16 @@ export function FixMap({ fix, registeredPoint, registeredPin, capturedPoint }: F
       content: <SquarePin icon="location" color={tones.success.foreground} />,
     },
   ].flatMap<MapMarker>(({ point, ...marker }) =>
-    point ? { ...marker, point, appearanceKey: marker.id } : [],
+    point ? { ...marker, point, appearanceKey: marker.id, zIndex: POSITION_Z_INDEX + 1 } : [],
   );
 
   if (points.length === 0) {
     return (
       <View style={[styles.frame, styles.placeholder]}>
-        <Icon name="locate" size={48} color={colors.textSecondary} />
+        <Icon name="locate" size={40} color={colors.textSecondary} />
+        <AppText color={colors.textSecondary} style={styles.placeholderText}>
+          {t('location.mapPlaceholder')}
+        </AppText>
       </View>
     );
   }
@@ -82,5 +87,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.summary,
   },
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  placeholderText: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { GuaranteePin, VisitPin } from '@/components/map/Pin';
 import { VisitUnavailableScreen } from '@/components/procedure/VisitUnavailableScreen';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -98,9 +98,7 @@ export function GeolocateScreen({ title, detail, guarantee }: GeolocateScreenPro
         {fix === null && !location.isUnavailable && (
           <Banner tone="info" icon="navigate" message={t('location.searching')} />
         )}
-        {fix?.isMocked && (
-          <Banner tone="danger" icon="alert-circle" message={t('location.mocked')} />
-        )}
+        {fix?.isMocked && <ErrorBanner message={t('location.mocked')} />}
         <FixDetails fix={fix} capturedAt={target.capturedAt} />
       </ScreenContent>
       <ScreenFooter>

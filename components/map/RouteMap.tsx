@@ -74,24 +74,24 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
         {!(isShort && banner) && <MapLegend view={view} />}
         {banner}
       </View>
-      <View style={[styles.buttons, { top: topHeight + spacing.md }]}>
-        <IconButton
-          icon="scan-outline"
-          label={t('map.fitRoute')}
-          onPress={() => mapRef.current?.fitToPoints(routePoints)}
-        />
-        {userFix && (
-          <IconButton
-            icon="locate"
-            label={t('map.recenter')}
-            onPress={() => mapRef.current?.fitToPoints([userFix])}
-          />
-        )}
-      </View>
       <View
         style={[styles.overlay, styles.bottom]}
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
       >
+        <View style={styles.buttons}>
+          <IconButton
+            icon="scan-outline"
+            label={t('map.fitRoute')}
+            onPress={() => mapRef.current?.fitToPoints(routePoints)}
+          />
+          {userFix && (
+            <IconButton
+              icon="locate"
+              label={t('map.recenter')}
+              onPress={() => mapRef.current?.fitToPoints([userFix])}
+            />
+          )}
+        </View>
         {nextVisitCard}
       </View>
     </View>
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   },
   top: { top: 0 },
   bottom: { bottom: 0, paddingBottom: spacing.md },
-  buttons: { position: 'absolute', right: SCREEN_GUTTER, gap: spacing.sm },
+  buttons: { flexDirection: 'row-reverse', alignSelf: 'flex-end', gap: spacing.sm },
 });

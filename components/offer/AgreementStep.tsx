@@ -29,7 +29,6 @@ interface AgreementStepProps extends StepProps {
 export function AgreementStep({
   detail: { borrower },
   quote,
-  gpsChip,
   warnings,
   isSaving,
   onSave,
@@ -104,7 +103,6 @@ export function AgreementStep({
         {isSigned && <SignatureCard signature={signature} onEdit={() => setIsSigning(true)} />}
         <PaymentSchedule terms={quote} firstPaymentDate={isDateValid ? firstPaymentDate : null} />
         <ConditionsBanner />
-        {gpsChip}
       </ScreenContent>
       <AgreementStepFooter
         isSigned={isSigned}

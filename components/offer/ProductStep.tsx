@@ -30,7 +30,6 @@ export function ProductStep({
   detail: { credit },
   products,
   form,
-  gpsChip,
   warnings,
   isSaving,
   onSave,
@@ -88,7 +87,6 @@ export function ProductStep({
         {ineligibleProducts.length > 0 && (
           <OtherAmountList ineligibleProducts={ineligibleProducts} onTry={tryCapacity} />
         )}
-        {gpsChip}
       </ScreenContent>
       <ScreenFooter>
         <ResponseActions

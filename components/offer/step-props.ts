@@ -6,7 +6,6 @@ import type { OfferFields } from '@/lib/domain/offers';
 /** What both steps of an offer receive, since either can save it. */
 export interface StepProps {
   detail: CreditDetail;
-  gpsChip: ReactNode;
   warnings: ReactNode;
   isSaving: boolean;
   onSave: (offer: OfferFields) => void;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +21,12 @@ export function PhotoGrid({ photos }: { photos: StoredPhoto[] }) {
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={styles.cell}>
+        <Animated.View
+          key={photo.id}
+          entering={FadeIn}
+          layout={LinearTransition}
+          style={styles.cell}
+        >
           <PhotoButton photo={photo} number={index + 1} style={styles.thumbnail} />
           <View aria-hidden style={styles.tag}>
             <AppText variant="chip">{t(`terms.photoTag.${photo.tag}`)}</AppText>
@@ -34,7 +40,7 @@ export function PhotoGrid({ photos }: { photos: StoredPhoto[] }) {
               <Icon name="trash-outline" />
             </View>
           </Touchable>
-        </View>
+        </Animated.View>
       ))}
       {photoIdToDelete !== null && (
         <DeletePhotoSheet photoId={photoIdToDelete} onClose={() => setPhotoIdToDelete(null)} />

@@ -1,4 +1,4 @@
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import type { DraftEditor } from '@/hooks/draft-editor';
 import type { ReadOnlyReason } from '@/hooks/read-only-reason';
 import { useTranslation } from '@/hooks/translation';
@@ -14,13 +14,7 @@ export function DraftNotice({ editor, readOnlyReason }: DraftNoticeProps) {
   const { t } = useTranslation();
 
   if (editor.autosaveError !== null) {
-    return (
-      <Banner
-        tone="danger"
-        icon="alert-circle"
-        message={getErrorMessage(editor.autosaveError, t)}
-      />
-    );
+    return <ErrorBanner message={getErrorMessage(editor.autosaveError, t)} />;
   }
 
   if (readOnlyReason !== null) {

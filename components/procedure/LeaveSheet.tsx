@@ -18,7 +18,7 @@ export function LeaveSheet({ editor, onLeave, onCancel }: LeaveSheetProps) {
   const buttons = (
     <>
       <Button
-        variant="danger"
+        variant="dangerSecondary"
         label={t('procedure.leave.discard')}
         isLoading={discardMutation.isPending}
         onPress={() => discardMutation.mutate(undefined, { onSuccess: onLeave })}

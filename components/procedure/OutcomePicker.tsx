@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/outcome-styles';
 import { AppText } from '@/components/ui/AppText';
@@ -9,13 +9,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, tones } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { ProcedureOutcome } from '@/lib/api/generated';
 import { zProcedureOutcome } from '@/lib/api/generated/zod.gen';
-
-// Above this scale "incorrecto" no longer fits in a third of a narrow screen.
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
-// Wraps a long label before it reaches the border of its tile.
-const MAX_LABEL_WIDTH = 88;
 
 interface OutcomePickerProps {
   value: ProcedureOutcome | null;
@@ -27,8 +23,7 @@ interface OutcomePickerProps {
 
 export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomePickerProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const hasLargeText = fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View>
@@ -52,7 +47,7 @@ export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomeP
               onPress={() => onChange(outcome)}
               style={[
                 styles.option,
-                hasLargeText && styles.wide,
+                isNarrowWindow && styles.halfWidth,
                 isInvalid && styles.invalid,
                 isSelected && styles.selected,
               ]}
@@ -61,7 +56,7 @@ export function OutcomePicker({ value, isInvalid, onChange, trailing }: OutcomeP
               <AppText
                 variant="control"
                 color={isSelected ? colors.onPrimary : colors.text}
-                style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}
+                style={styles.label}
               >
                 {t(`terms.outcome.${outcome}`)}
               </AppText>
@@ -89,13 +84,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 76,
+    paddingHorizontal: spacing.md,
     paddingVertical: 6,
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  wide: { flexBasis: '45%' },
+  halfWidth: { flexBasis: '45%', minHeight: 60, paddingHorizontal: 2 },
   invalid: { borderColor: tones.danger.foreground },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { textAlign: 'center' },

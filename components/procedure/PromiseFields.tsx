@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldError';
@@ -70,37 +71,24 @@ export function PromiseFields({
     />
   );
 
-  if (isNarrowWindow) {
-    return (
-      <View style={styles.column}>
-        <View>
-          {amountField}
-          <FieldError message={amountError} />
-        </View>
-        <View>
-          {dateField}
-          <FieldError message={dateError} />
-        </View>
-      </View>
-    );
-  }
-
   return (
-    <View>
-      <View style={styles.row}>
-        <View style={[styles.cell, styles.amountCell]}>{amountField}</View>
-        <View style={styles.cell}>{dateField}</View>
+    <Animated.View entering={FadeIn} style={isNarrowWindow ? styles.column : styles.row}>
+      <View style={!isNarrowWindow && styles.amountCell}>
+        {amountField}
+        <FieldError message={amountError} />
       </View>
-      <FieldError message={amountError} />
-      <FieldError message={dateError} />
-    </View>
+      <View style={!isNarrowWindow && styles.dateCell}>
+        {dateField}
+        <FieldError message={dateError} />
+      </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
   // Fits the largest amount.
-  amountCell: { minWidth: 166 },
+  amountCell: { flex: 1, minWidth: 166 },
+  dateCell: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { LocationWarnings } from '@/components/location/LocationWarnings';
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { useSession } from '@/context/session';
 import { useClockValue } from '@/hooks/clock';
 import type { LiveLocation } from '@/hooks/live-location';
@@ -37,9 +37,7 @@ export function SaveWarnings({ location, borrower }: SaveWarningsProps) {
           message={t('procedure.warnings.offSite', { distance: formatDistance(distanceM) })}
         />
       )}
-      {fix?.isMocked && (
-        <Banner tone="danger" icon="alert-circle" message={t('procedure.warnings.mockLocation')} />
-      )}
+      {fix?.isMocked && <ErrorBanner message={t('procedure.warnings.mockLocation')} />}
       {isOutsideHours && (
         <Banner
           tone="warning"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsRouteClosed } from '@/hooks/clock';
 import { useLastPosition } from '@/hooks/last-position';
@@ -30,7 +30,7 @@ export function DownloadedRoute({ view }: { view: RouteView }) {
   const header = (
     <>
       <RouteSummaryCard view={view} isDownloading={isRefreshing} onDownload={refreshRoute} />
-      {isClosed && <Banner tone="warning" icon="lock-closed" message={t('route.closed')} />}
+      {isClosed && <ReadOnlyBanner reason="closed" />}
       <FailedItemsBanner />
       <AssignmentNotice view={view} />
       <EarlierDraftBanners />

@@ -1,7 +1,7 @@
 import { RefreshControl } from 'react-native';
 
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenContent } from '@/components/ui/Screen';
@@ -29,9 +29,7 @@ export function NoRouteState({ date }: { date: string }) {
         title={t(`route.${state}.title`)}
         message={t(`route.${state}.message`)}
       >
-        {error && !isUnassigned && (
-          <Banner tone="danger" icon="alert-circle" message={getErrorMessage(error, t)} />
-        )}
+        {error && !isUnassigned && <ErrorBanner message={getErrorMessage(error, t)} />}
         <Button
           icon="download-outline"
           label={t('route.download')}

@@ -25,7 +25,7 @@ export function ProgressCard({ counts, stats, action }: ProgressCardProps) {
   return (
     <Card variant="summary">
       <View style={styles.heading}>
-        <AppText variant="display" color={colors.onPrimary}>
+        <AppText variant="display" color={colors.onPrimary} style={styles.count}>
           {visitedCount}
           <AppText color={colors.onPrimarySecondary} style={styles.total}>
             {` ${t('route.summary.assigned', { count: assignedCount })}`}
@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  // Cancels the empty space that the line height adds above and below the digits.
+  count: { marginVertical: -spacing.xs },
   // Android applies a nested text's line height to the whole line, which would clip the number.
   total: { lineHeight: typography.display.lineHeight, letterSpacing: 0 },
 });

@@ -1,12 +1,9 @@
 import { LocationAccessBanner } from '@/components/location/LocationAccessBanner';
 import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Sheet } from '@/components/ui/Sheet';
 import { IconTile } from '@/components/ui/Tile';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors } from '@/constants/colors';
 import type { LiveLocation } from '@/hooks/live-location';
 import { useTranslation } from '@/hooks/translation';
 import { useSaveVisitSortMutation } from '@/hooks/visit-sort';
@@ -46,25 +43,18 @@ export function SortSheet({ view: { route, visits }, location, onClose }: SortSh
     <Sheet title={t('route.sort.title')} subtitle={t('route.sort.subtitle')} onClose={onClose}>
       <RowGroup role="radiogroup" aria-label={t('route.sort.title')}>
         {SORT_OPTIONS.map(({ kind, icon }) => {
-          const isSelected = kind === route.visitSort.kind;
           const isDisabled = kind === 'shortest_path' && !origin;
 
           return (
-            <Touchable
+            <RadioRow
               key={kind}
-              role="radio"
-              aria-checked={isSelected}
-              disabled={isDisabled}
-              onPress={() => selectSort(kind)}
-            >
-              <ListRow
-                title={t(`route.sort.${kind}.title`)}
-                titleColor={isDisabled ? colors.textSecondary : colors.text}
-                subtitle={isDisabled ? missingOriginText : t(`route.sort.${kind}.description`)}
-                leading={<IconTile icon={icon} />}
-                trailing={<SelectionMark isSelected={isSelected} />}
-              />
-            </Touchable>
+              title={t(`route.sort.${kind}.title`)}
+              subtitle={isDisabled ? missingOriginText : t(`route.sort.${kind}.description`)}
+              leading={<IconTile icon={icon} />}
+              isSelected={kind === route.visitSort.kind}
+              isDisabled={isDisabled}
+              onSelect={() => selectSort(kind)}
+            />
           );
         })}
       </RowGroup>

@@ -43,7 +43,7 @@ export const VisitCard = memo(function VisitCard({
   const isNarrow = useIsNarrowWindow();
   const { borrower, credit, latestPromise } = visit;
 
-  const statusChip = <VisitStatusChip status={visit.status} />;
+  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrow} />;
   const detailChips = (
     <ChipRow>
       <DaysPastDueChip dayCount={credit.daysPastDue} />
@@ -82,11 +82,10 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   // The negative margin extends the touch target over the card's padding.
   content: {
-    gap: spacing.sm,
+    gap: 10,
     marginHorizontal: -spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: 14,
+    paddingVertical: 14,
   },
   balanceRow: { flexDirection: 'row', gap: 6 },
   chips: { flex: 1 },

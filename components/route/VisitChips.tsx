@@ -5,10 +5,21 @@ import type { VisitStatus } from '@/lib/api/generated';
 
 const SEVERE_DAYS_PAST_DUE = 90;
 
-export function VisitStatusChip({ status }: { status: VisitStatus }) {
+interface VisitStatusChipProps {
+  status: VisitStatus;
+  isCompact: boolean;
+}
+
+export function VisitStatusChip({ status, isCompact }: VisitStatusChipProps) {
   const { t } = useTranslation();
 
-  return <Chip label={t(`terms.visitStatus.${status}`)} tone={VISIT_STATUS_STYLES[status].tone} />;
+  return (
+    <Chip
+      label={t(`terms.visitStatus.${status}`)}
+      tone={VISIT_STATUS_STYLES[status].tone}
+      isCompact={isCompact}
+    />
+  );
 }
 
 export function DaysPastDueChip({ dayCount }: { dayCount: number }) {

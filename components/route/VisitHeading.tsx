@@ -15,7 +15,7 @@ interface VisitHeadingProps {
 export function VisitHeading({ tile, title, subtitle, chip }: VisitHeadingProps) {
   return (
     <View style={styles.heading}>
-      {tile}
+      <View style={styles.tile}>{tile}</View>
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="item" style={styles.title}>
@@ -30,8 +30,9 @@ export function VisitHeading({ tile, title, subtitle, chip }: VisitHeadingProps)
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  tile: { marginTop: 3 },
+  text: { flex: 1, alignSelf: 'center', gap: 3 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1, alignSelf: 'flex-end' },
+  title: { flex: 1 },
 });

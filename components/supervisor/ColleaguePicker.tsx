@@ -1,10 +1,7 @@
 import { Banner } from '@/components/ui/Banner';
-import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SelectionMark } from '@/components/ui/SelectionMark';
 import { TextTile } from '@/components/ui/Tile';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors } from '@/constants/colors';
 import { useTranslation } from '@/hooks/translation';
 import type { CollectorSummary } from '@/lib/api/generated';
 import { canReceiveVisit } from '@/lib/domain/reassignment';
@@ -45,28 +42,17 @@ export function ColleaguePicker({ colleagues, selectedId, onSelect }: ColleagueP
 
   return (
     <RowGroup role="radiogroup" aria-label={t('supervisor.reassign.colleagues')}>
-      {colleagues.map((colleague) => {
-        const isSelected = colleague.id === selectedId;
-        const isAvailable = canReceiveVisit(colleague);
-
-        return (
-          <Touchable
-            key={colleague.id}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={!isAvailable}
-            onPress={() => onSelect(colleague.id)}
-          >
-            <ListRow
-              title={colleague.fullName}
-              titleColor={isAvailable ? colors.text : colors.textSecondary}
-              subtitle={formatAvailability(colleague, t)}
-              leading={<TextTile text={getInitials(colleague.fullName)} />}
-              trailing={isAvailable && <SelectionMark isSelected={isSelected} />}
-            />
-          </Touchable>
-        );
-      })}
+      {colleagues.map((colleague) => (
+        <RadioRow
+          key={colleague.id}
+          title={colleague.fullName}
+          subtitle={formatAvailability(colleague, t)}
+          leading={<TextTile text={getInitials(colleague.fullName)} />}
+          isSelected={colleague.id === selectedId}
+          isDisabled={!canReceiveVisit(colleague)}
+          onSelect={() => onSelect(colleague.id)}
+        />
+      ))}
     </RowGroup>
   );
 }

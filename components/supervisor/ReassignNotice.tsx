@@ -1,4 +1,4 @@
-import { Banner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import type { Refresh } from '@/hooks/refresh';
 import { useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
@@ -26,7 +26,7 @@ export function ReassignNotice({ error, refresh }: ReassignNoticeProps) {
   }
 
   if (error) {
-    return <Banner tone="danger" icon="alert-circle" message={getErrorMessage(error, t)} />;
+    return <ErrorBanner message={getErrorMessage(error, t)} />;
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useShowToast } from '@/components/ui/Toast';
@@ -77,7 +77,7 @@ export function ReassignSheet({ visitId, borrower, route, onClose }: ReassignShe
         {...sheetProps}
         footer={<Button label={t('supervisor.reassign.dismiss')} onPress={onClose} />}
       >
-        <Banner tone="danger" icon="alert-circle" message={message} />
+        <ErrorBanner message={message} />
       </Sheet>
     );
   }

@@ -1,4 +1,4 @@
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { useRetryMutation, useUnsyncedWorkQuery } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
 
@@ -13,9 +13,7 @@ export function FailedItemsBanner() {
   }
 
   return (
-    <Banner
-      tone="danger"
-      icon="alert-circle"
+    <ErrorBanner
       message={t('sync.failedBanner', { count: failedCount })}
       action={{ label: t('sync.retryAll'), onPress: () => retry.mutate() }}
     />

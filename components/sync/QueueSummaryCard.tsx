@@ -1,12 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/Tile';
-import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { SummaryHeading } from '@/components/ui/SummaryHeading';
 import { useRetryMutation, useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
 import type { QueueEntry } from '@/lib/db/queue-view';
@@ -53,17 +49,11 @@ export function QueueSummaryCard({ entries }: { entries: QueueEntry[] }) {
 
   return (
     <Card variant="summary">
-      <View style={styles.row}>
-        <IconTile icon={STATES[state].icon} tone="onPrimary" />
-        <View style={styles.text}>
-          <AppText variant="item" color={colors.onPrimary}>
-            {t(`sync.summary.${state}.title`, { count: unsyncedEntries.length })}
-          </AppText>
-          <AppText variant="caption" color={colors.onPrimarySecondary}>
-            {t(`sync.summary.${state}.message`)}
-          </AppText>
-        </View>
-      </View>
+      <SummaryHeading
+        icon={STATES[state].icon}
+        title={t(`sync.summary.${state}.title`, { count: unsyncedEntries.length })}
+        subtitle={t(`sync.summary.${state}.message`)}
+      />
 
       {STATES[state].canRetry && (
         <Button
@@ -78,8 +68,3 @@ export function QueueSummaryCard({ entries }: { entries: QueueEntry[] }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-});

@@ -34,6 +34,10 @@ export function Banner({ message, tone, icon, action }: BannerProps) {
   );
 }
 
+export function ErrorBanner(bannerProps: Pick<BannerProps, 'message' | 'action'>) {
+  return <Banner tone="danger" icon="alert-circle" {...bannerProps} />;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',

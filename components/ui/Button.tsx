@@ -15,6 +15,11 @@ const PALETTES = {
     border: tones.danger.foreground,
     text: colors.onPrimary,
   },
+  dangerSecondary: {
+    background: colors.card,
+    border: colors.border,
+    text: tones.danger.foreground,
+  },
   onPrimary: {
     background: colors.onPrimaryControl,
     border: colors.onPrimaryControl,

@@ -24,9 +24,9 @@ export function CalendarDayOverlay({
   return (
     <View
       accessible
-      role="button"
+      role="radio"
       aria-label={formatDate(date, 'weekdayLong')}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onSelect(date)}
       style={styles.overlay}

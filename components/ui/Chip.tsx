@@ -11,13 +11,15 @@ interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Matches the height of one line of a title. */
+  isCompact?: boolean;
 }
 
-export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
+export function Chip({ label, tone = 'neutral', icon, isCompact = false }: ChipProps) {
   const { foreground, background } = tones[tone];
 
   return (
-    <View style={[styles.chip, { backgroundColor: background }]}>
+    <View style={[styles.chip, isCompact && styles.compact, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       <AppText variant="chip" color={foreground} style={styles.label}>
         {label}
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: radius.chip,
   },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: 3 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

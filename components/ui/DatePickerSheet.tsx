@@ -4,7 +4,6 @@ import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
 
 import { paperTheme } from '@/constants/paper-theme';
-import { SCREEN_GUTTER } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 import { useTranslation } from '@/hooks/translation';
 import { CALENDAR_DATE_FORMAT } from '@/lib/domain/dates';
@@ -103,5 +102,6 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -SCREEN_GUTTER },
+  // Seven days need the whole width of a narrow screen, gutters included.
+  calendar: { alignSelf: 'center', width: '100%', minWidth: 320, height: CALENDAR_HEIGHT },
 });

@@ -10,6 +10,7 @@ interface ListRowProps extends Omit<ViewProps, 'children'> {
   title: string;
   titleColor?: string;
   subtitle?: string;
+  subtitleColor?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** False for a row that heads a card, which has its own padding. */
@@ -21,6 +22,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleColor,
   leading,
   trailing,
   isPadded = true,
@@ -36,7 +38,11 @@ export function ListRow({
         <AppText variant="item" color={titleColor}>
           {title}
         </AppText>
-        {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+        {subtitle !== undefined && (
+          <AppText variant="caption" color={subtitleColor}>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {trailing}
     </>

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { colors } from '@/constants/colors';
+import { useTransitionStyle } from '@/hooks/transition';
 
 interface ProgressBarProps {
   label: string;
@@ -15,6 +17,7 @@ export function ProgressBar({
   segments,
   trackColor = colors.track,
 }: ProgressBarProps) {
+  const transitionStyle = useTransitionStyle('flexGrow');
   const completedCount = segments.reduce((sum, segment) => sum + segment.count, 0);
   const remainder = { count: total - completedCount, color: trackColor };
   const visibleSegments = [...segments, remainder].filter((segment) => segment.count > 0);
@@ -30,7 +33,10 @@ export function ProgressBar({
       style={[styles.bar, total === 0 && { backgroundColor: trackColor }]}
     >
       {visibleSegments.map(({ count, color }) => (
-        <View key={color} style={{ flex: count, backgroundColor: color }} />
+        <Animated.View
+          key={color}
+          style={[{ flexGrow: count, backgroundColor: color }, transitionStyle]}
+        />
       ))}
     </View>
   );

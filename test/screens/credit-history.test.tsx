@@ -101,7 +101,7 @@ describe('the follow-up of a promise of $2,000.00, on 8 January with a balance a
     { promiseDate: '2027-01-08', paidCents: 0, label: 'Promesa hoy' },
     { promiseDate: '2027-01-07', paidCents: 0, label: 'Promesa por confirmar' },
     { promiseDate: '2027-01-05', paidCents: 0, label: 'Promesa incumplida' },
-    { promiseDate: '2027-01-05', paidCents: 50_000, label: 'Promesa parcial' },
+    { promiseDate: '2027-01-05', paidCents: 50_000, label: 'Cumplió en parte' },
     { promiseDate: '2027-01-05', paidCents: 200_000, label: 'Promesa cumplida' },
   ])('is "$label" on the visit card', async ({ promiseDate, paidCents, label }) => {
     await renderApp({ bundles: buildBundles(buildPromiseVisit(promiseDate, paidCents)) });

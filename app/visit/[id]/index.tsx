@@ -1,21 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { CollectorCreditDetail } from '@/components/credit/CollectorCreditDetail';
-import { VisitNotFoundState } from '@/components/credit/VisitNotFoundState';
 import { SupervisorCreditDetail } from '@/components/supervisor/SupervisorCreditDetail';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { UnavailableState } from '@/components/ui/UnavailableState';
 import { useSession } from '@/context/session';
 import { useCreditDetailQuery } from '@/hooks/credits';
 import { useTranslation } from '@/hooks/translation';
 import type { CreditDetail } from '@/lib/db/credits';
 
 function CreditDetailContent({ detail }: { detail: CreditDetail | null }) {
+  const { t } = useTranslation();
   const { user } = useSession();
 
   if (!detail) {
-    return <VisitNotFoundState />;
+    return (
+      <UnavailableState
+        icon="folder-open-outline"
+        title={t('credit.notFound.title')}
+        message={t('credit.notFound.message')}
+      />
+    );
   }
 
   if (user.role === 'collector') {

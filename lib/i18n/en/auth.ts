@@ -23,11 +23,11 @@ export const auth: typeof es.auth = {
     account_disabled: 'Account disabled. Talk to your supervisor.',
     no_connection: 'No connection (offline sign-in only if a session was cached within 72 h).',
     still_offline: 'Still no connection. You can keep working and try again later.',
-    clock_set_back: "The phone's date was set back. Correct it or find signal to sign in.",
+    clock_set_back: 'The phone’s date was set back. Correct it or find signal to sign in.',
     offline_attempts_exceeded: 'Too many offline attempts. Find signal to sign in.',
     too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
     server_error: 'The server had a problem. Try again in a moment.',
-    storage_error: "The phone's storage did not respond. Check that it has space and try again.",
+    storage_error: 'The phone’s storage did not respond. Check that it has space and try again.',
   },
   locked: {
     title: 'Aldaba is locked',
@@ -59,19 +59,19 @@ export const auth: typeof es.auth = {
     unlock: 'Use fingerprint or face',
     offerTitle: 'Unlock with your fingerprint or face',
     offerMessage:
-      "Get back to work without typing your password. Turn it on only if nobody else's fingerprint or face is set up on this phone.",
+      'Get back to work without typing your password. Turn it on only if nobody else’s fingerprint or face is set up on this phone.',
     accept: 'Turn on',
     decline: 'Not now',
   },
   storageUnavailable: {
     title: 'We could not open your data',
     message:
-      "The phone's secure storage did not respond. Nothing was erased. Try again or restart the phone.",
+      'The phone’s secure storage did not respond. Nothing was erased. Try again or restart the phone.',
   },
   keyLost: {
     title: 'Your data can no longer be read',
     message:
       'The key that protected it is not on this phone, as happens after restoring a backup. What you sent is safe; anything unsent is only on the previous phone.',
-    reset: 'Erase and start afresh',
+    reset: 'Erase and start over',
   },
 };

@@ -5,7 +5,7 @@ export const location: typeof es.location = {
   enable: 'Turn on',
   access: {
     undetermined: 'Allow Aldaba to use your location.',
-    denied: 'Aldaba has no permission to use your location.',
+    denied: 'Aldaba does not have permission to use your location.',
     blocked: 'The location permission is blocked.',
     approximate: 'Your location is approximate. Turn on precise location.',
     services_disabled: 'Location is turned off on this phone.',
@@ -14,6 +14,7 @@ export const location: typeof es.location = {
   weakSignal: 'The signal is weak. You can save now or wait for it to improve.',
   searching: 'Looking for a GPS signal. It arrives faster outdoors.',
   mocked: 'The phone is using a mock location. Turn it off to save.',
+  mapPlaceholder: 'The map appears once your location is known.',
   borrowerTitle: 'Locate borrower',
   guaranteeTitle: 'Locate guarantee',
   accuracy: 'Accuracy',

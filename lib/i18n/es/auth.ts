@@ -41,7 +41,7 @@ export const auth = {
   },
   sign_in_requested: {
     title: 'Inicia sesión de nuevo',
-    message: 'Con señal, escribe tu contraseña para volver a enviar y recibir datos.',
+    message: 'Cuando tengas señal, escribe tu contraseña para volver a enviar y recibir datos.',
     submit: 'Entrar',
   },
   disabled: {
@@ -71,7 +71,7 @@ export const auth = {
   keyLost: {
     title: 'Tus datos ya no se pueden leer',
     message:
-      'La llave que los protegía no está en este teléfono, como pasa al restaurar un respaldo. Lo que ya enviaste está a salvo; lo que no, solo sigue en el teléfono anterior.',
+      'La clave que los protegía no está en este teléfono, como pasa al restaurar un respaldo. Lo que ya enviaste está a salvo; lo que no, solo sigue en el teléfono anterior.',
     reset: 'Borrar y empezar de nuevo',
   },
 };

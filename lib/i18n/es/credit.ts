@@ -76,7 +76,7 @@ export const credit = {
       message: 'Cumplió su promesa de %{amount} para el %{date}.',
     },
     partly_kept: {
-      label: 'Promesa parcial',
+      label: 'Cumplió en parte',
       message: 'Pagó %{paid} de los %{amount} que prometió para el %{date}.',
     },
     broken: {

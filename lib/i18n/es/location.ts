@@ -12,6 +12,7 @@ export const location = {
   weakSignal: 'La señal es débil. Puedes guardar ahora o esperar a que mejore.',
   searching: 'Buscando señal de GPS. Al aire libre llega más rápido.',
   mocked: 'El teléfono usa una ubicación simulada. Desactívala para guardar.',
+  mapPlaceholder: 'El mapa aparece al obtener tu ubicación.',
   borrowerTitle: 'Ubicar acreditado',
   guaranteeTitle: 'Ubicar garantía',
   accuracy: 'Precisión',

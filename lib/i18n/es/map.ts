@@ -12,7 +12,7 @@ export const map = {
     count: { one: '1 visita sin coordenadas', other: '%{count} visitas sin coordenadas' },
     showList: 'Ver lista',
     title: 'Visitas sin coordenadas',
-    subtitle: 'Su pin aparece al ubicar al acreditado.',
+    subtitle: 'Aparecen en el mapa al ubicar al acreditado.',
   },
   unavailable: {
     title: 'Esta versión no incluye el mapa',

@@ -19,7 +19,7 @@ export const photos = {
   },
   deleteSheet: {
     title: '¿Eliminar la foto?',
-    message: 'Todavía no se envía, así que no podrás recuperarla.',
+    message: 'Aún no se ha enviado, así que no podrás recuperarla.',
     confirm: 'Eliminar',
   },
   viewer: {

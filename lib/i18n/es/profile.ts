@@ -49,6 +49,6 @@ export const profile = {
     complaints: 'Quejas y aclaraciones',
     contactHours: 'Horario de visitas',
     hoursRange: '%{start} a %{end}',
-    paymentNotice: 'Los pagos se hacen directo al acreedor, nunca a quien te visita.',
+    paymentNotice: 'Los pagos se hacen directamente al acreedor, nunca al gestor.',
   },
 };

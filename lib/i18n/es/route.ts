@@ -9,7 +9,7 @@ export const route = {
   },
   notAssigned: {
     title: 'No tienes ruta asignada hoy',
-    message: 'Si esperabas una, avisa a tu supervisor y vuelve a descargarla.',
+    message: 'Si esperabas una, avisa a tu supervisor e intenta de nuevo.',
   },
   syncFirst: {
     title: 'Primero envía tus gestiones',

@@ -34,7 +34,7 @@ export const sync = {
     },
     waiting: {
       title: { one: '1 pendiente · en espera', other: '%{count} pendientes · en espera' },
-      message: 'El servidor no respondió. Se reintentará solo.',
+      message: 'El servidor no respondió. Se reintentará automáticamente.',
     },
     failed: {
       title: { one: '1 pendiente sin enviar', other: '%{count} pendientes sin enviar' },
