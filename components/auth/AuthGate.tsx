@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useAuthState } from '@/hooks/auth';
 import { selectOverlayKind } from '@/lib/auth/auth-state';
@@ -22,6 +22,7 @@ export function AuthGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View
+        testID="routes"
         collapsable={false}
         aria-hidden={isHidden}
         style={isHidden ? styles.hidden : styles.visible}
@@ -35,6 +36,10 @@ export function AuthGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  // Unlike an opaque view on top, this also excludes the content from keyboard focus.
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    // iOS destroys the native views under `display: none`, with their scroll and map positions.
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    // On Android, transparent content would still take the focus of a hardware keyboard.
+    default: { display: 'none' },
+  }),
 });

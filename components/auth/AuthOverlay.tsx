@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { useAuthStore } from '@/context/auth';
 import { useHardwareBack } from '@/hooks/navigation';
@@ -26,8 +26,10 @@ function OverlayScreen({ kind }: { kind: AuthOverlayKind }) {
 }
 
 export function AuthOverlay({ kind }: { kind: AuthOverlayKind }) {
+  const { cancelSignInRequest } = useAuthStore();
+
   // Back never reaches the routes beneath. It closes only the overlay that the user opened.
-  useHardwareBack(useAuthStore().cancelSignInRequest);
+  useHardwareBack(kind === 'sign_in_requested' ? cancelSignInRequest : BackHandler.exitApp);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

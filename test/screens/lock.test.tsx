@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { PASSWORD, SECOND_COLLECTOR } from '../accounts';
 import { createAppWithQueue } from '../queued-work';
@@ -71,6 +71,24 @@ describe('lock', () => {
 
     const handleBackPress = addListener.mock.lastCall?.[1];
     expect(handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true);
+  });
+
+  it("leaves the app on Android's back button", async () => {
+    const app = await renderApp({ url: '/profile' });
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    await leaveAppForMinutes(app, 5);
+
+    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  it('uses `display: none` only where that keeps the native views', async () => {
+    await leaveAppForMinutes(await renderApp({ url: '/profile' }), 5);
+
+    const routes = screen.getByTestId('routes', { includeHiddenElements: true });
+    expect(routes.props.style.display === 'none').toBe(Platform.OS === 'android');
   });
 
   it('clears a password that was typed before the lock', async () => {
