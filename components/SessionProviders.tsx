@@ -2,9 +2,9 @@ import { OverlayProvider } from '@gluestack-ui/overlay';
 import { ToastProvider } from '@gluestack-ui/toast';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { AuthGate } from '@/components/auth/AuthGate';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { SessionContext } from '@/context/session';
 import type { UserSession } from '@/lib/auth/user-session';
 import { createQueryClient } from '@/lib/db/query-client';
@@ -31,7 +31,7 @@ export function SessionProviders({ session, children }: SessionProvidersProps) {
         <AuthGate>
           <OverlayProvider>
             <ToastProvider>
-              <Portal.Host>{children}</Portal.Host>
+              <SheetHost>{children}</SheetHost>
             </ToastProvider>
           </OverlayProvider>
         </AuthGate>

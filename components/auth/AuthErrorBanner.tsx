@@ -1,16 +1,19 @@
 import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useTranslation } from '@/hooks/translation';
 import { SignInError } from '@/lib/auth/sign-in-error';
 
 /** Any error of the auth store other than a `SignInError` comes from the phone's storage. */
 export function AuthErrorBanner({ error }: { error: Error | null }) {
   const { t } = useTranslation();
+  const code = error instanceof SignInError ? error.code : 'storage_error';
+  const message = error === null ? undefined : t(`auth.errors.${code}`);
 
-  if (error === null) {
+  useAnnouncement(message);
+
+  if (message === undefined) {
     return null;
   }
 
-  const code = error instanceof SignInError ? error.code : 'storage_error';
-
-  return <Banner tone="danger" icon="alert-circle" message={t(`auth.errors.${code}`)} />;
+  return <Banner tone="danger" icon="alert-circle" message={message} />;
 }

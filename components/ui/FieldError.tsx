@@ -2,10 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { tones } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/announcement';
 
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
+
   if (message === undefined) {
     return null;
   }

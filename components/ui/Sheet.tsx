@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { useTranslation } from '@/hooks/translation';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetPortal } from './SheetHost';
 
 const ENTER_DURATION_MS = 220;
 
@@ -35,7 +35,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <SheetPortal>
       <View style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
         <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.scrim}>
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
@@ -63,7 +63,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           <View style={styles.footer}>{footer}</View>
         </Animated.View>
       </View>
-    </Portal>
+    </SheetPortal>
   );
 }
 
