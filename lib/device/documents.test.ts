@@ -26,6 +26,12 @@ it('renders the PDF on Letter paper', async () => {
   );
 });
 
+it("ignores the phone's font size", async () => {
+  await documents.sharePdf({ html, fileName: 'convenio.pdf' });
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 it.each([
   ['convenio-0048213.pdf', 'convenio-0048213.pdf'],
   ['convenio-48/213 #2.pdf', 'convenio-48-213-2.pdf'],

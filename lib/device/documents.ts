@@ -11,6 +11,8 @@ const LETTER_PAGE = {
   width: 612,
   height: 792,
   margins: { top: 36, right: 36, bottom: 36, left: 36 },
+  // Android would otherwise scale the document's text by the phone's font size setting.
+  textZoom: 100,
 };
 
 export const documents: DocumentService = {
