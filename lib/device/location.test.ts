@@ -86,6 +86,22 @@ describe('watchFixes', () => {
     });
   });
 
+  it.each([
+    ['android', 3_600_005],
+    ['ios', 5],
+  ] as const)('on %s, gives the second fix the timestamp %i', (platform, timestampMs) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest.spyOn(Date, 'now').mockReturnValue(3_600_005);
+    const onFix = jest.fn();
+    location.watchFixes(onFix);
+    const [, emitPosition] = expoLocation.watchPositionAsync.mock.lastCall;
+
+    emitPosition({ coords: {}, timestamp: 3 });
+    emitPosition({ coords: {}, timestamp: 5 });
+
+    expect(onFix).toHaveBeenLastCalledWith(expect.objectContaining({ timestampMs }));
+  });
+
   it('asks for fixes while the phone does not move', () => {
     location.watchFixes(jest.fn());
 

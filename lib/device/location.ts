@@ -51,11 +51,20 @@ export const location: LocationService = {
   },
 
   watchFixes(onFix) {
-    const subscription = Location.watchPositionAsync(
-      WATCH_OPTIONS,
-      (position) => onFix(createFix(position)),
+    let isFirstFix = true;
+
+    // Android can stamp a fix with GPS time, so a phone whose clock is ahead would find every fix
+    // stale. Only the first fix of a watch comes from its cache, and the others are timed here.
+    function handlePosition(position: Location.LocationObject): void {
+      const isLive = Platform.OS === 'android' && !isFirstFix;
+      isFirstFix = false;
+
+      onFix(createFix(isLive ? { ...position, timestamp: Date.now() } : position));
+    }
+
+    const subscription = Location.watchPositionAsync(WATCH_OPTIONS, handlePosition, logError).catch(
       logError,
-    ).catch(logError);
+    );
 
     return () => void subscription.then((activeWatch) => activeWatch?.remove());
   },
