@@ -36,8 +36,9 @@ export function isAuthFailure({ kind }: ApiFailure): boolean {
 }
 
 function getFailureKind(status: number, code: string | undefined): ApiFailure['kind'] {
+  // A 401 ends the session and can erase the password verifier, so only the API's own counts.
   if (status === 401) {
-    return 'unauthorized';
+    return code === undefined ? 'invalid_response' : 'unauthorized';
   }
 
   if (status === 403 && code === 'account_disabled') {

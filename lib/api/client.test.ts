@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeServer } from '@/dev/fake-server/fake-server';
+import { createStubbedClient } from '@/test/stubbed-client';
 
 import { createApiClient } from './client';
 
@@ -66,17 +67,7 @@ it('does not take a captive portal’s page for an empty success', async () => {
 });
 
 it('rejects a receipt that has another id', async () => {
-  const api = createApiClient({
-    baseUrl: BASE_URL,
-    getToken: () => 'token',
-    adapter: async (config) => ({
-      status: 201,
-      statusText: '',
-      headers: {},
-      config,
-      data: { id: randomUUID() },
-    }),
-  });
+  const api = createStubbedClient({ id: randomUUID() });
   const request = {
     id: randomUUID(),
     visitId: randomUUID(),

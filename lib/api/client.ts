@@ -14,6 +14,7 @@ import type {
 import * as schemas from './generated/zod.gen';
 import { sendWithProgressTimeout } from './progress-timeout';
 import { createAuthHeaders, createRequestSender, type ApiClientOptions } from './request';
+import { flaggedProcedurePageSchema, procedureSchema, routeBundleSchema } from './response-schemas';
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
@@ -65,13 +66,13 @@ export function createApiClient(options: ApiClientOptions) {
     },
 
     getRoute: (params: GetRouteData['query'], signal?: AbortSignal) =>
-      sendRequest({ url: '/routes', params, signal }, schemas.zRouteBundle),
+      sendRequest({ url: '/routes', params, signal }, routeBundleSchema),
 
     getRouteStatus: (date: string, signal?: AbortSignal) =>
       sendRequest({ url: '/routes/status', params: { date }, signal }, schemas.zRouteStatusReport),
 
     createProcedure: (request: ProcedureRequest, signal?: AbortSignal) =>
-      sendPost('/procedures', request, requireEchoedId(schemas.zProcedure, request.id), signal),
+      sendPost('/procedures', request, requireEchoedId(procedureSchema, request.id), signal),
 
     createLocation: (request: LocationRequest, signal?: AbortSignal) =>
       sendPost(
@@ -112,13 +113,9 @@ export function createApiClient(options: ApiClientOptions) {
       sendRequest({ url: '/collectors/summary', params: { date }, signal }, schemas.zTeamSummary),
 
     listFlaggedProcedures: (params: ListFlaggedProceduresData['query'], signal?: AbortSignal) =>
-      sendRequest({ url: '/procedures/flagged', params, signal }, schemas.zFlaggedProcedurePage),
+      sendRequest({ url: '/procedures/flagged', params, signal }, flaggedProcedurePageSchema),
 
     reviewProcedure: (procedureId: string) =>
-      sendPost(
-        `/procedures/${encodeURIComponent(procedureId)}/review`,
-        undefined,
-        schemas.zProcedure,
-      ),
+      sendPost(`/procedures/${encodeURIComponent(procedureId)}/review`, undefined, procedureSchema),
   };
 }

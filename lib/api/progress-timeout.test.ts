@@ -61,3 +61,12 @@ it('aborts the upload when the caller aborts', async () => {
 
   await expect(upload).rejects.toThrow('aborted');
 });
+
+it('passes on a signal that is already aborted', async () => {
+  const isAborted = await sendWithProgressTimeout(
+    async ({ signal }) => signal?.aborted,
+    AbortSignal.abort(),
+  );
+
+  expect(isAborted).toBe(true);
+});

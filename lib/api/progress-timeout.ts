@@ -31,6 +31,10 @@ export async function sendWithProgressTimeout<Body>(
 
   signal?.addEventListener('abort', abortUpload);
 
+  if (signal?.aborted) {
+    abortUpload();
+  }
+
   try {
     return await sendUpload({
       timeout: 0,
