@@ -109,6 +109,15 @@ it('refuses an account that a sync found disabled', async () => {
   await expect(signInWithoutNetwork()).rejects.toMatchObject({ code: 'no_connection' });
 });
 
+it('refuses an account that a sync found disabled on a day without a route', async () => {
+  app = await createTestApp({ bundles: [] });
+  app.server.disableUser(COLLECTOR.id);
+
+  await getSession(app).syncEngine.sync();
+
+  await expect(signInWithoutNetwork()).rejects.toMatchObject({ code: 'no_connection' });
+});
+
 it('refuses an account that a sign-in found disabled', async () => {
   await app.authStore.switchUser();
   app.server.disableUser(COLLECTOR.id);
