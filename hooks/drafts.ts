@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/context/session';
-import { getDraft } from '@/lib/db/drafts';
+import { getDraft, listEarlierDrafts } from '@/lib/db/drafts';
 import { createQueryKey } from '@/lib/db/query-client';
 
 export function useDraftQuery(visitId: string) {
@@ -12,5 +12,14 @@ export function useDraftQuery(visitId: string) {
     queryFn: () => getDraft(database, visitId),
     // A form takes its initial values from the first result, which must not be a cached one.
     gcTime: 0,
+  });
+}
+
+export function useEarlierDraftsQuery(today: string) {
+  const { database } = useSession();
+
+  return useQuery({
+    queryKey: createQueryKey('routes', 'earlierDrafts', today),
+    queryFn: () => listEarlierDrafts(database, today),
   });
 }

@@ -26,7 +26,5 @@ export default function PhotoRoute() {
     );
   }
 
-  return (
-    <PhotoViewer key={photo.id} photo={photo} canDelete={storedPhoto?.syncState === 'local'} />
-  );
+  return <PhotoViewer key={photo.id} photo={photo} canDelete={storedPhoto?.canDelete ?? false} />;
 }

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/clock';
-import { useEarlierDraftsQuery } from '@/hooks/earlier-drafts';
+import { useEarlierDraftsQuery } from '@/hooks/drafts';
 import { useOpenVisit } from '@/hooks/open-visit';
 import { useTranslation } from '@/hooks/translation';
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type {
   LocationReceipt,
   Offer,
@@ -13,7 +15,6 @@ import { applyCapture, getRegisteredPoint } from '@/lib/domain/pin-point';
 import { MAX_PHOTO_COUNT } from '@/lib/domain/procedure-form';
 import { computeReview } from '@/lib/domain/review-flags';
 import { getVisitStatus } from '@/lib/domain/visit-status';
-import { z } from 'zod';
 
 import { getRow, HttpError, type Call } from './endpoint';
 

@@ -1,11 +1,11 @@
-import { eq, isNotNull, type SQL } from 'drizzle-orm';
+import { eq, isNotNull, ne, type SQL } from 'drizzle-orm';
 
 import { EMPTY_PROCEDURE_FORM } from '@/lib/domain/procedure-form';
 
 import type { Database } from './database';
 import { deleteOrphanFiles, type PhotoStorage } from './photo-files';
 import { listPhotos, type StoredPhoto } from './photos';
-import { drafts, photos, procedures } from './schema';
+import { borrowers, credits, drafts, photos, procedures, routes, visits } from './schema';
 
 type DraftRow = typeof drafts.$inferSelect;
 
@@ -31,6 +31,21 @@ export function getDraft(database: Database, visitId: string): Promise<Draft | n
 /** Returns the draft whose camera capture has not returned. */
 export function getCapturingDraft(database: Database): Promise<Draft | null> {
   return findDraft(database, isNotNull(drafts.pendingPhotoTag));
+}
+
+/** Lists the drafts whose visits are not on the route of `today`, oldest route first. */
+export function listEarlierDrafts(database: Database, today: string) {
+  return database.read((db) =>
+    db
+      .select({ visitId: visits.id, routeDate: routes.date, borrowerName: borrowers.fullName })
+      .from(drafts)
+      .innerJoin(visits, eq(visits.id, drafts.visitId))
+      .innerJoin(routes, eq(routes.id, visits.routeId))
+      .innerJoin(credits, eq(credits.id, visits.creditId))
+      .innerJoin(borrowers, eq(borrowers.id, credits.borrowerId))
+      .where(ne(routes.date, today))
+      .orderBy(routes.date, visits.order),
+  );
 }
 
 export function saveDraft(database: Database, update: DraftUpdate): Promise<void> {

@@ -48,6 +48,29 @@ it.each([
   expect(await getPhoto(phone.database, photoId)).toMatchObject({ syncState });
 });
 
+it('refuses to delete a photo whose upload lost its response', async () => {
+  const phone = await createTestPhone();
+  const photoId = await recordPhoto(phone, await recordProcedure(phone));
+  phone.server.setFault(({ path }) => (path.endsWith('/photos') ? 'lose_response' : null));
+  await phone.syncEngine.sync();
+
+  await expect(deletePhoto(phone, photoId)).rejects.toMatchObject({ code: 'photo_not_local' });
+});
+
+it('deletes a photo that was next in the queue when the engine paused', async () => {
+  const phone = await createTestPhone();
+  const photoId = await recordPhoto(phone, await recordProcedure(phone));
+  phone.server.setFault({ delayMs: 1000 });
+  void phone.syncEngine.sync();
+  await jest.advanceTimersByTimeAsync(500);
+  phone.syncEngine.pause();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  await deletePhoto(phone, photoId);
+
+  expect(await getPhoto(phone.database, photoId)).toBeNull();
+});
+
 it('does not take the file of a photo that is being added for an orphan', async () => {
   const phone = await createTestPhone();
   const draftId = await recordDraft(phone);

@@ -11,7 +11,11 @@ import { enqueueUpload } from './queue';
 import { drafts, photos, procedures, queueItems, type SyncState } from './schema';
 import { getVisit } from './visits';
 
-export type StoredPhoto = typeof photos.$inferSelect & { syncState: SyncState };
+export type StoredPhoto = typeof photos.$inferSelect & {
+  syncState: SyncState;
+  /** True while the server cannot have the photo. */
+  canDelete: boolean;
+};
 
 export interface NewPhoto {
   id: string;
@@ -37,16 +41,21 @@ export class PhotoRuleError extends Error {
 /** Lists the photos that match `condition`, oldest first. */
 export async function listPhotos(db: SqlExecutor, condition: SQL): Promise<StoredPhoto[]> {
   const rows = await db
-    .select({ photo: photos, syncState: queueItems.syncState })
+    .select({
+      photo: photos,
+      syncState: queueItems.syncState,
+      isUploadStarted: queueItems.isUploadStarted,
+    })
     .from(photos)
     .leftJoin(queueItems, eq(queueItems.id, photos.id))
     .where(condition)
     .orderBy(photos.takenAt);
 
   // A photo without a queue item belongs to a draft or came with a download.
-  return rows.map(({ photo, syncState }) => ({
+  return rows.map(({ photo, syncState, isUploadStarted }) => ({
     ...photo,
     syncState: syncState ?? (photo.remoteUrl === null ? 'local' : 'synced'),
+    canDelete: photo.remoteUrl === null && !isUploadStarted,
   }));
 }
 
@@ -130,11 +139,8 @@ export async function deletePhoto(storage: PhotoStorage, photoId: string): Promi
   await storage.database.write(async (db, markChanged) => {
     const [photo] = await listPhotos(db, eq(photos.id, photoId));
 
-    if (photo && photo.syncState !== 'local') {
-      throw new PhotoRuleError(
-        'photo_not_local',
-        `syncState of photo ${photoId} must be local, received ${photo.syncState}`,
-      );
+    if (photo && !photo.canDelete) {
+      throw new PhotoRuleError('photo_not_local', `Upload of photo ${photoId} has started`);
     }
 
     await db.delete(queueItems).where(eq(queueItems.id, photoId));

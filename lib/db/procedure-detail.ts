@@ -27,6 +27,7 @@ function convertToStoredProcedure(procedure: Procedure): StoredProcedure {
       fileName: null,
       sizeBytes: null,
       syncState: 'synced',
+      canDelete: false,
     })),
   };
 }

@@ -17,8 +17,7 @@ import type { PhotoReceipt, Procedure } from '@/lib/api/generated';
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from '@/lib/domain/retry-policy';
 
 import type { Database, SqlExecutor } from './database';
-import { deleteOrphanFiles, type PhotoStorage } from './photo-files';
-import { locations, photos, procedures, queueItems, type Upload } from './schema';
+import { photos, procedures, queueItems, type Upload } from './schema';
 
 export type QueueItem = typeof queueItems.$inferSelect;
 
@@ -91,7 +90,7 @@ export function claimNextItem(database: Database): Promise<QueueItem | undefined
 
     const [item] = await db
       .update(queueItems)
-      .set({ syncState: 'uploading', retryAtMs: null })
+      .set({ syncState: 'uploading', isUploadStarted: true, retryAtMs: null })
       .where(inArray(queueItems.id, nextId))
       .returning();
 
@@ -183,27 +182,4 @@ export async function getNextRetryAtMs(database: Database): Promise<number | nul
   );
 
   return row?.retryAtMs ?? null;
-}
-
-/** Deletes a failed item and, for a procedure, its photos. Does nothing in any other state. */
-export async function discardFailedItem(storage: PhotoStorage, itemId: string): Promise<void> {
-  await storage.database.write(async (db, markChanged) => {
-    const [item] = await db
-      .delete(queueItems)
-      .where(and(eq(queueItems.id, itemId), eq(queueItems.syncState, 'failed')))
-      .returning({ id: queueItems.id });
-
-    if (!item) {
-      return;
-    }
-
-    await db.delete(queueItems).where(eq(queueItems.parentId, itemId));
-    await db.delete(photos).where(or(eq(photos.id, itemId), eq(photos.procedureId, itemId)));
-    await db.delete(procedures).where(eq(procedures.id, itemId));
-    await db.delete(locations).where(eq(locations.id, itemId));
-
-    markChanged('queue', 'credits', 'routes');
-  });
-
-  await deleteOrphanFiles(storage);
 }

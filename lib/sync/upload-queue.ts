@@ -75,19 +75,22 @@ async function uploadItem(context: SyncContext, item: QueueItem): Promise<void> 
 /** Sends the due items one at a time. It selects each anew, so a new procedure precedes photos. */
 export async function drainQueue(context: SyncContext): Promise<void> {
   const { database, status } = context;
-  let item = await claimNextItem(database);
 
   try {
-    while (item && !status.getState().isPaused) {
+    while (!status.getState().isPaused) {
+      const item = await claimNextItem(database);
+
+      if (!item) {
+        return;
+      }
+
       status.setState({ isUploading: true });
       await uploadItem(context, item);
-      item = await claimNextItem(database);
     }
+  } catch (error) {
+    await releaseUploadingItems(database);
+    throw error;
   } finally {
     status.setState({ isUploading: false });
-
-    if (item) {
-      await releaseUploadingItems(database);
-    }
   }
 }

@@ -146,6 +146,7 @@ CREATE TABLE `queue_items` (
 	`parentId` text,
 	`createdAt` text NOT NULL,
 	`syncState` text DEFAULT 'local' NOT NULL,
+	`isUploadStarted` integer DEFAULT false NOT NULL,
 	`attemptCount` integer DEFAULT 0 NOT NULL,
 	`retryAtMs` integer,
 	`failure` text,
@@ -157,6 +158,14 @@ CREATE TABLE `queue_items` (
 CREATE UNIQUE INDEX `queue_items_id_unique` ON `queue_items` (`id`);--> statement-breakpoint
 CREATE INDEX `queue_items_state_index` ON `queue_items` (`syncState`,`syncedAt`);--> statement-breakpoint
 CREATE INDEX `queue_items_visit_index` ON `queue_items` (`visitId`);--> statement-breakpoint
+CREATE TABLE `review_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`routeEndsAt` text NOT NULL,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`collectorId` text NOT NULL,

@@ -1,7 +1,7 @@
-import { listQueue, recordLocation, recordPhoto, recordProcedure } from '@/test/field-work';
+import { listQueue, recordLocation, recordProcedure } from '@/test/field-work';
 import { createTestPhone, readRoute, type TestPhone } from '@/test/test-phone';
 
-import { discardFailedItem } from './queue';
+import { discardFailedItem } from './queue-discard';
 
 async function rejectUploads({ server, syncEngine }: TestPhone) {
   server.setFault(400);
@@ -46,17 +46,4 @@ it('does not discard an item that has not failed', async () => {
   await discardFailedItem(phone, id);
 
   expect(await listQueue(phone)).toMatchObject([{ id }]);
-});
-
-it('does not make the route stale when it uploads a photo', async () => {
-  const phone = await createTestPhone();
-  const procedureId = await recordProcedure(phone);
-  await phone.syncEngine.sync();
-  await recordPhoto(phone, procedureId);
-  const changedTopics = new Set();
-  phone.database.watchChanges((topic) => changedTopics.add(topic));
-
-  await phone.syncEngine.sync();
-
-  expect(changedTopics).toEqual(new Set(['queue', 'credits']));
 });

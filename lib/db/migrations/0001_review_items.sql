@@ -1,7 +1,0 @@
-CREATE TABLE `review_items` (
-	`id` text PRIMARY KEY NOT NULL,
-	`status` text NOT NULL,
-	`createdAt` text NOT NULL,
-	`routeEndsAt` text NOT NULL,
-	`body` text NOT NULL
-);
