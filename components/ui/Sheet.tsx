@@ -53,11 +53,21 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
-              {subtitle !== undefined && <AppText color={colors.textSecondary}>{subtitle}</AppText>}
+              {subtitle !== undefined && (
+                <AppText color={colors.textSecondary} numberOfLines={3}>
+                  {subtitle}
+                </AppText>
+              )}
             </View>
-            <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('common.close')}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
           </View>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView focusable alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           <View style={styles.footer}>{footer}</View>
@@ -85,6 +95,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  closeButton: { alignSelf: 'flex-start' },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
 });

@@ -18,8 +18,8 @@ const APPEARANCES: Record<FeedbackKind, { icon: IconName; color: string; duratio
   error: { icon: 'alert-circle', color: tones.danger.foreground, durationMs: 5000 },
 };
 
-// The library adds the top inset itself, on iOS only.
-const SAFE_AREA_EDGES: Edges = Platform.OS === 'ios' ? [] : ['top'];
+// The library adds the top inset itself, except on Android.
+const SAFE_AREA_EDGES: Edges = Platform.OS === 'android' ? ['top'] : [];
 
 // Without the second argument, the library never removes a toast.
 const useGluestackToast = createToastHook(View, View);
