@@ -23,7 +23,10 @@ export default function IdentificationScreen() {
         title={t('profile.identification.title')}
         subtitle={t('profile.identification.subtitle')}
       />
-      <ScreenContent contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
+      <ScreenContent
+        focusable
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      >
         <IdentificationCard user={user} companyName={company.name} date={today} />
         <IdentificationDetails company={company} supervisorName={user.supervisorName} />
         <Banner

@@ -21,7 +21,7 @@ export function AgreementContent({ agreement }: { agreement: Agreement }) {
   return (
     <>
       {/* Focusable, so that a hardware keyboard can scroll content that has no control. */}
-      <ScreenContent tabIndex={0}>
+      <ScreenContent focusable>
         <TermsCard quote={offer} />
         {offer.signature ? (
           <SignatureCard signature={offer.signature} />

@@ -1,4 +1,4 @@
-import { Banner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/hooks/announcement';
 import { useTranslation } from '@/hooks/translation';
 import { SignInError } from '@/lib/auth/sign-in-error';
@@ -15,5 +15,5 @@ export function AuthErrorBanner({ error }: { error: Error | null }) {
     return null;
   }
 
-  return <Banner tone="danger" icon="alert-circle" message={message} />;
+  return <ErrorBanner message={message} />;
 }

@@ -21,10 +21,10 @@ export function AddressCard({
   detail: { borrower, credit, visit },
   distanceChip,
 }: AddressCardProps) {
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const { street, locality } = splitAddress(borrower.addressText);
   const isPinRegistered = borrower.capturedAt === null && getRegisteredPoint(borrower) !== null;
-  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrow} />;
+  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrowWindow} />;
 
   return (
     <Card>
@@ -32,10 +32,10 @@ export function AddressCard({
         tile={<IconTile icon="location" />}
         title={street}
         subtitle={locality}
-        chip={!isNarrow && statusChip}
+        chip={!isNarrowWindow && statusChip}
       />
       <ChipRow>
-        {isNarrow && statusChip}
+        {isNarrowWindow && statusChip}
         <DaysPastDueChip dayCount={credit.daysPastDue} />
         {distanceChip}
         {!isPinRegistered && <CoordinatesChip target={borrower} />}

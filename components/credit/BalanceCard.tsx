@@ -1,3 +1,4 @@
+import { LargeAmount } from '@/components/ui/LargeAmount';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,13 +7,11 @@ import { Divider } from '@/components/ui/Divider';
 import { StatRow } from '@/components/ui/StatRow';
 import { colors } from '@/constants/colors';
 import { useTranslation } from '@/hooks/translation';
-import { useIsNarrowWindow } from '@/hooks/window';
 import type { Credit } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/domain/money';
 
 export function BalanceCard({ credit }: { credit: Credit }) {
   const { t, formatDate } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
   const { pastDueCents, lastPaymentOn, lastPaymentCents } = credit;
 
   const pastDue = {
@@ -38,14 +37,7 @@ export function BalanceCard({ credit }: { credit: Credit }) {
         <AppText variant="caption" color={colors.onPrimarySecondary}>
           {t('credit.account.balanceAsOf', { date: formatDate(credit.balanceAsOfDate) })}
         </AppText>
-        <AppText
-          variant={isNarrow ? 'title' : 'display'}
-          color={colors.onPrimary}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {formatMoney(credit.balanceCents)}
-        </AppText>
+        <LargeAmount cents={credit.balanceCents} variant="display" color={colors.onPrimary} />
       </View>
       <Divider color={colors.onPrimaryControl} />
       <StatRow stats={[pastDue, daysPastDue, lastPayment]} />

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '@/hooks/window';
 import { View } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/outcome-styles';
@@ -37,6 +38,7 @@ export function ProcedureCard({
 }: ProcedureCardProps) {
   const { t, formatDate, formatDateTime } = useTranslation();
   const { user } = useSession();
+  const isNarrowWindow = useIsNarrowWindow();
   const { outcome, contactPerson, notes, promiseCents, promiseDate, offer, photos, syncState } =
     procedure;
 
@@ -53,10 +55,11 @@ export function ProcedureCard({
         title={t(`terms.outcome.${outcome}`)}
         subtitle={`${formatDateTime(procedure.createdAt, user.timeZone)} · ${author}`}
         leading={<IconTile {...OUTCOME_STYLES[outcome]} />}
-        trailing={onOpen ? <Icon name="chevron-forward" /> : syncChip}
+        trailing={onOpen ? <Icon name="chevron-forward" /> : !isNarrowWindow && syncChip}
         hitSlop={spacing.md}
         onPress={onOpen && (() => onOpen(procedure.id))}
       />
+      {isNarrowWindow && !onOpen && syncChip && <ChipRow>{syncChip}</ChipRow>}
       {(notes !== '' || contactPerson !== null) && (
         <View>
           {contactPerson !== null && (

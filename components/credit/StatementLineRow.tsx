@@ -1,7 +1,7 @@
+import { spacing } from '@/constants/spacing';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ListRow } from '@/components/ui/ListRow';
 import { tones } from '@/constants/colors';
 import { useTranslation } from '@/hooks/translation';
 import type { StatementLine } from '@/lib/api/generated';
@@ -28,10 +28,26 @@ export function StatementLineRow({ line }: { line: StatementLine }) {
   );
 
   return (
-    <ListRow accessible title={line.concept} subtitle={formatDate(line.date)} trailing={amounts} />
+    <View accessible style={styles.row}>
+      <View style={styles.concept}>
+        <AppText variant="item">{line.concept}</AppText>
+        <AppText variant="caption">{formatDate(line.date)}</AppText>
+      </View>
+      {amounts}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  // Amounts that leave the concept less than this width move to their own line.
+  concept: { flexGrow: 1, flexBasis: 120 },
   amounts: { alignItems: 'flex-end' },
 });

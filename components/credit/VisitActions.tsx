@@ -9,14 +9,14 @@ import { useIsNarrowWindow } from '@/hooks/window';
 export function SecondaryVisitActions({ visitId }: { visitId: string }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
       <Button
         variant="secondary"
         size="compact"
-        icon={isNarrow ? undefined : 'locate'}
+        icon={isNarrowWindow ? undefined : 'locate'}
         label={t('credit.actions.locateBorrower')}
         onPress={() => router.navigate(`/visit/${visitId}/geolocate`)}
         style={styles.button}
@@ -24,7 +24,7 @@ export function SecondaryVisitActions({ visitId }: { visitId: string }) {
       <Button
         variant="secondary"
         size="compact"
-        icon={isNarrow ? undefined : 'pricetag-outline'}
+        icon={isNarrowWindow ? undefined : 'pricetag-outline'}
         label={t('credit.actions.offerSolution')}
         onPress={() => router.navigate(`/visit/${visitId}/offer`)}
         style={styles.button}

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '@/hooks/window';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,19 +10,19 @@ import type { LocationFix } from '@/lib/device/services';
 import { computeDistanceM, formatDistance, type GeoPoint } from '@/lib/domain/distance';
 import { isSignalWeak } from '@/lib/domain/fix-quality';
 
-function MetricCard({
-  label,
-  value,
-  color,
-}: {
+interface MetricCardProps {
   label: string;
   value: string | null;
   color?: string;
-}) {
+}
+
+function MetricCard({ label, value, color }: MetricCardProps) {
+  const isNarrowWindow = useIsNarrowWindow();
+
   return (
     <Card accessible style={styles.card}>
       <AppText variant="label">{label}</AppText>
-      <AppText variant="title" color={color}>
+      <AppText variant={isNarrowWindow ? 'heading' : 'title'} color={color}>
         {value ?? '—'}
       </AppText>
     </Card>

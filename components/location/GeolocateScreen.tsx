@@ -1,8 +1,9 @@
+import { FixNotices } from './FixNotices';
+import { useIsShortWindow } from '@/hooks/window';
 import { useState } from 'react';
 
 import { GuaranteePin, VisitPin } from '@/components/map/Pin';
 import { VisitUnavailableScreen } from '@/components/procedure/VisitUnavailableScreen';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenContent } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
@@ -23,7 +24,6 @@ import { getRegisteredPoint } from '@/lib/domain/pin-point';
 import { FixDetails } from './FixDetails';
 import { FixMap } from './FixMap';
 import { FixMetrics } from './FixMetrics';
-import { LocationWarnings } from './LocationWarnings';
 
 interface GeolocateScreenProps {
   title: string;
@@ -36,6 +36,7 @@ export function GeolocateScreen({ title, detail, guarantee }: GeolocateScreenPro
   const { t } = useTranslation();
   const { random } = useServices();
   const goBack = useGoBack();
+  const isShortWindow = useIsShortWindow();
   const showToast = useShowToast();
   const location = useLiveLocation();
   const readOnlyReason = useReadOnlyReason(detail);
@@ -75,6 +76,8 @@ export function GeolocateScreen({ title, detail, guarantee }: GeolocateScreenPro
         leaveAction="close"
       />
       <ScreenContent>
+        {/* Below the map, a short window would hide the reason for a disabled Save. */}
+        {isShortWindow && <FixNotices location={location} />}
         <FixMap
           fix={fix}
           registeredPoint={registeredPoint}
@@ -94,11 +97,7 @@ export function GeolocateScreen({ title, detail, guarantee }: GeolocateScreenPro
             guarantee ? 'location.distanceToGuarantee' : 'location.distanceToAddress',
           )}
         />
-        <LocationWarnings location={location} />
-        {fix === null && !location.isUnavailable && (
-          <Banner tone="info" icon="navigate" message={t('location.searching')} />
-        )}
-        {fix?.isMocked && <ErrorBanner message={t('location.mocked')} />}
+        {!isShortWindow && <FixNotices location={location} />}
         <FixDetails fix={fix} capturedAt={target.capturedAt} />
       </ScreenContent>
       <ScreenFooter>

@@ -1,3 +1,4 @@
+import { useIsShortWindow } from '@/hooks/window';
 import { StyleSheet } from 'react-native';
 
 import { formatVisitAddress } from '@/components/route/visit-address';
@@ -20,6 +21,7 @@ import { UnlocatedVisits } from './UnlocatedVisits';
 export function NextVisitCard({ view, position }: { view: RouteView; position: GeoPoint | null }) {
   const { t } = useTranslation();
   const openVisit = useOpenVisit();
+  const isShortWindow = useIsShortWindow();
   const { sortedVisits, nextVisit } = useSortedVisits(view);
 
   return (
@@ -29,6 +31,8 @@ export function NextVisitCard({ view, position }: { view: RouteView; position: G
           <AppText variant="label">{t('map.nextVisit')}</AppText>
           <ListRow
             isPadded={false}
+            // A long name or address must not cover the map.
+            numberOfLines={isShortWindow ? 1 : 2}
             title={nextVisit.visit.borrower.fullName}
             subtitle={formatVisitAddress(nextVisit.visit, position, t)}
             leading={<TextTile tone="primary" text={String(nextVisit.number)} />}

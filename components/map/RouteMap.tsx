@@ -33,7 +33,7 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
   const { MapView } = useServices();
   const markers = useRouteMarkers(view);
   const mapRef = useRef<MapHandle>(null);
-  const isShort = useIsShortWindow();
+  const isShortWindow = useIsShortWindow();
   const [mapHeight, setMapHeight] = useState(0);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
@@ -71,7 +71,7 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
         style={[styles.overlay, styles.top, { paddingTop }]}
         onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
       >
-        {!(isShort && banner) && <MapLegend view={view} />}
+        {!(isShortWindow && banner) && <MapLegend view={view} />}
         {banner}
       </View>
       <View

@@ -1,3 +1,4 @@
+import { LargeAmount } from '@/components/ui/LargeAmount';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -48,9 +49,7 @@ export function QuoteFigures({ quote, variant }: QuoteFiguresProps) {
     <>
       <View>
         <View style={styles.payment}>
-          <AppText variant="title" color={palette.text} numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(quote.paymentCents)}
-          </AppText>
+          <LargeAmount cents={quote.paymentCents} variant="title" color={palette.text} />
           <AppText color={palette.secondary}>
             {quote.totalCents === 0
               ? t('offer.nothingToPay')

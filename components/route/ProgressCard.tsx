@@ -31,7 +31,7 @@ export function ProgressCard({ counts, stats, action }: ProgressCardProps) {
             {` ${t('route.summary.assigned', { count: assignedCount })}`}
           </AppText>
         </AppText>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       <ProgressBar
         label={t('route.summary.progress')}
@@ -55,8 +55,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  // Cancels the empty space that the line height adds above and below the digits.
-  count: { marginVertical: -spacing.xs },
+  // The margin cancels the empty space that the line height adds above and below the digits.
+  count: { flexGrow: 100, marginVertical: -spacing.xs },
+  // Grows only when it wraps to a line of its own.
+  action: { flexGrow: 1 },
   // Android applies a nested text's line height to the whole line, which would clip the number.
   total: { lineHeight: typography.display.lineHeight, letterSpacing: 0 },
 });

@@ -18,7 +18,7 @@ export function RouteSummaryCard({
   onDownload,
 }: RouteSummaryCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <ProgressCard
@@ -32,7 +32,7 @@ export function RouteSummaryCard({
         <Button
           variant="onPrimary"
           size="compact"
-          icon={isNarrow ? undefined : 'download-outline'}
+          icon={isNarrowWindow ? undefined : 'download-outline'}
           label={t('route.download')}
           isLoading={isDownloading}
           onPress={onDownload}

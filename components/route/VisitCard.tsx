@@ -40,10 +40,10 @@ export const VisitCard = memo(function VisitCard({
   renderFooter,
 }: VisitCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const { borrower, credit, latestPromise } = visit;
 
-  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrow} />;
+  const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrowWindow} />;
   const detailChips = (
     <ChipRow>
       <DaysPastDueChip dayCount={credit.daysPastDue} />
@@ -61,17 +61,15 @@ export const VisitCard = memo(function VisitCard({
           tile={<TextTile text={String(number)} tone={isNext ? 'primary' : 'neutral'} />}
           title={borrower.fullName}
           subtitle={formatVisitAddress(visit, position, t)}
-          chip={!isNarrow && statusChip}
+          chip={!isNarrowWindow && statusChip}
         />
         <View style={styles.balanceRow}>
-          <View style={styles.chips}>
-            {isNarrow ? <ChipRow>{statusChip}</ChipRow> : detailChips}
-          </View>
+          {isNarrowWindow ? statusChip : <View style={styles.chips}>{detailChips}</View>}
           <AppText variant="item" style={styles.balance}>
             {formatMoney(credit.balanceCents)}
           </AppText>
         </View>
-        {isNarrow && detailChips}
+        {isNarrowWindow && detailChips}
       </Touchable>
       {renderFooter?.(visit)}
     </Card>
@@ -87,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  balanceRow: { flexDirection: 'row', gap: 6 },
+  balanceRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
   chips: { flex: 1 },
   balance: { marginTop: 2, fontFamily: fonts.bold },
 });

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '@/hooks/window';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -45,6 +46,7 @@ export function VisitList({
   onRefresh,
 }: VisitListProps) {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const today = useToday();
   const openVisit = useOpenVisit();
   const { sortedVisits, nextVisit } = useSortedVisits(view);
@@ -76,7 +78,7 @@ export function VisitList({
       <View style={styles.searchRow}>
         <View style={styles.searchField}>
           <SearchField
-            placeholder={t('route.searchPlaceholder')}
+            placeholder={t(isNarrowWindow ? 'common.search' : 'route.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -1,3 +1,4 @@
+import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { useCallback, useState } from 'react';
 
 import { VisitList } from '@/components/route/VisitList';
@@ -30,7 +31,7 @@ export function CollectorVisitList({ view, refresh }: CollectorVisitListProps) {
 
   const header = (
     <>
-      {isClosed && <Banner tone="warning" icon="lock-closed" message={t('route.closed')} />}
+      {isClosed && <ReadOnlyBanner reason="closed" />}
       {!isClosed && view.route.downloadedAt === null && (
         <Banner tone="warning" icon="download" message={t('supervisor.route.notDownloaded')} />
       )}

@@ -1,9 +1,9 @@
+import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CreditTabs } from '@/components/credit/CreditTabs';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useReadOnlyReason } from '@/hooks/read-only-reason';
@@ -31,13 +31,7 @@ export function SupervisorCreditDetail({ detail }: { detail: CreditDetail }) {
       {refresh.error && fetchedAt !== undefined && (
         <StaleDataBanner refresh={refresh} fetchedAt={fetchedAt} />
       )}
-      {readOnlyReason !== null && (
-        <Banner
-          tone="warning"
-          icon="lock-closed"
-          message={t(readOnlyReason === 'closed' ? 'route.closed' : 'credit.reassigned')}
-        />
-      )}
+      {readOnlyReason !== null && <ReadOnlyBanner reason={readOnlyReason} />}
       {canReassign && (
         <Button
           icon="swap-horizontal"

@@ -15,7 +15,7 @@ export function FailedItemsBanner() {
   return (
     <ErrorBanner
       message={t('sync.failedBanner', { count: failedCount })}
-      action={{ label: t('sync.retryAll'), onPress: () => retry.mutate() }}
+      action={{ label: t('common.retry'), onPress: () => retry.mutate() }}
     />
   );
 }

@@ -58,7 +58,7 @@ export const QueueEntryRow = memo(function QueueEntryRow({
 }: QueueEntryRowProps) {
   const translator = useTranslation();
   const { user } = useSession();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const chip = <SyncStateChip syncState={entry.syncState} />;
 
   return (
@@ -67,10 +67,10 @@ export const QueueEntryRow = memo(function QueueEntryRow({
         title={getEntryTitle(entry, translator.t)}
         subtitle={`${entry.borrowerName} · ${getDetail(entry, user.timeZone, translator)}`}
         leading={<EntryTile entry={entry} />}
-        trailing={!isNarrow && chip}
+        trailing={!isNarrowWindow && chip}
         isPadded={false}
       />
-      {isNarrow && <View style={styles.chipLine}>{chip}</View>}
+      {isNarrowWindow && <View style={styles.chipLine}>{chip}</View>}
     </View>
   );
 });

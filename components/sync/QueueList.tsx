@@ -42,6 +42,7 @@ export function QueueList({ entries }: { entries: QueueEntry[] }) {
 
   return (
     <SectionList
+      focusable
       sections={createSections(entries, isOnline)}
       keyExtractor={(entry) => entry.id}
       stickySectionHeadersEnabled={false}

@@ -1,3 +1,4 @@
+import { useIsShortWindow } from '@/hooks/window';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,10 +17,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <View style={styles.container}>
-      <View style={styles.iconFrame}>
-        <Icon name={icon} size={40} />
+    <View style={[styles.container, isShortWindow && styles.compactContainer]}>
+      <View style={[styles.iconFrame, isShortWindow && styles.compactIconFrame]}>
+        <Icon name={icon} size={isShortWindow ? 28 : 40} />
       </View>
       <AppText role="heading" variant="heading" style={styles.centered}>
         {title}
@@ -51,6 +54,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sheet,
   },
+  compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.sm },
+  compactIconFrame: { width: 56, height: 56, marginBottom: 0, borderRadius: radius.card },
   centered: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
 });

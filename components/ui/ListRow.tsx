@@ -11,6 +11,8 @@ interface ListRowProps extends Omit<ViewProps, 'children'> {
   titleColor?: string;
   subtitle?: string;
   subtitleColor?: string;
+  /** Limits the title and the subtitle, each on its own. */
+  numberOfLines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** False for a row that heads a card, which has its own padding. */
@@ -23,6 +25,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleColor,
+  numberOfLines,
   leading,
   trailing,
   isPadded = true,
@@ -35,11 +38,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="item" color={titleColor}>
+        <AppText variant="item" color={titleColor} numberOfLines={numberOfLines}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color={subtitleColor}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
             {subtitle}
           </AppText>
         )}

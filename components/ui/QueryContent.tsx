@@ -1,3 +1,4 @@
+import { ScreenContent } from './Screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -16,7 +17,11 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   }
 
   if (query.isError) {
-    return <ErrorState onRetry={() => void query.refetch()} />;
+    return (
+      <ScreenContent>
+        <ErrorState onRetry={() => void query.refetch()} />
+      </ScreenContent>
+    );
   }
 
   return <Skeleton />;

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
@@ -17,7 +17,7 @@ interface SegmentedControlProps<Value extends string> {
   optionRole?: 'tab' | 'radio';
 }
 
-/** Scrolls sideways when large text makes the options wider than the screen. */
+/** Wraps when large text makes the options wider than the screen. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -30,47 +30,44 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const textColor = isSelected ? colors.onPrimary : colors.textSecondary;
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const textColor = isSelected ? colors.onPrimary : colors.textSecondary;
 
-          return (
-            <Touchable
-              key={option.value}
-              role={optionRole}
-              aria-selected={isTabList ? isSelected : undefined}
-              aria-checked={isTabList ? undefined : isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.option}
-            >
-              <View style={[styles.optionContent, isSelected && styles.selected]}>
-                <AppText variant={textVariant} color={textColor}>
-                  {option.label}
+        return (
+          <Touchable
+            key={option.value}
+            role={optionRole}
+            aria-selected={isTabList ? isSelected : undefined}
+            aria-checked={isTabList ? undefined : isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          >
+            <View style={[styles.optionContent, isSelected && styles.selected]}>
+              <AppText variant={textVariant} color={textColor}>
+                {option.label}
+              </AppText>
+              {option.count !== undefined && (
+                <AppText variant={textVariant} color={textColor} style={styles.count}>
+                  {option.count}
                 </AppText>
-                {option.count !== undefined && (
-                  <AppText variant={textVariant} color={textColor} style={styles.count}>
-                    {option.count}
-                  </AppText>
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { backgroundColor: colors.track, borderRadius: radius.control, overflow: 'hidden' },
-  options: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.track,
+    borderRadius: radius.control,
+  },
   option: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
   optionContent: {
     flexGrow: 1,
@@ -78,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.tile,
   },
   selected: { backgroundColor: colors.primary },

@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,7 @@ export function StackHeader({
 }: StackHeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.header}>
@@ -36,7 +38,7 @@ export function StackHeader({
         onPress={onLeave ?? goBack}
       />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        <AppText role="heading" variant={isNarrowWindow ? 'item' : 'heading'} numberOfLines={2}>
           {title}
         </AppText>
         {subtitle !== undefined && (

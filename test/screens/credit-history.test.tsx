@@ -62,6 +62,12 @@ it.each([
   },
 );
 
+it('shows no payment for a full discount', async () => {
+  await renderHistory({ procedures: [{ offer: buildOffer({ termMonths: 1, paymentCents: 0 }) }] });
+
+  expect(screen.queryByText('1 pago de $0.00')).not.toBeOnTheScreen();
+});
+
 it('has a button for each photo', async () => {
   await renderHistory({ procedures: [{ photos: [buildPhoto(), buildPhoto()] }] });
 

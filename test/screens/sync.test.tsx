@@ -48,7 +48,7 @@ it('explains an empty queue', async () => {
 it('shows the time of the last sync', async () => {
   await mountApp(await createApp(), '/sync');
 
-  expect(await screen.findByText('Última sincronización: Hoy, 11:20')).toBeOnTheScreen();
+  expect(await screen.findByText('Última sincronización · Hoy, 11:20')).toBeOnTheScreen();
 });
 
 it('lists a procedure and its two photos as local while offline', async () => {
@@ -109,7 +109,7 @@ it('shows when a waiting item is retried', async () => {
 
   await advanceTime(31_000);
 
-  expect(await screen.findByText(/reintento 11:22/)).toBeOnTheScreen();
+  expect(await screen.findByText(/reintento a las 11:22/)).toBeOnTheScreen();
 });
 
 it('offers only a retry for an item that ran out of attempts', async () => {
@@ -179,7 +179,7 @@ describe('on the Route screen', () => {
     await screen.findByText('1 envío no se pudo completar.');
     app.server.setFault(null);
 
-    await pressButton('Reintentar todo');
+    await pressButton('Reintentar');
 
     expect(await screen.findByText('Al día')).toBeOnTheScreen();
   });

@@ -111,9 +111,7 @@ it('shows the last loaded board with its time after an offline restart', async (
   await restartApp(app);
   await unlockApp();
 
-  expect(
-    await screen.findByText('Sin conexión. Última actualización: Hoy, 11:00'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Sin conexión. Actualizado · Hoy, 11:00')).toBeOnTheScreen();
   expect(screen.getByText('Mariana Robles')).toBeOnTheScreen();
 });
 

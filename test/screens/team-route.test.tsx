@@ -75,9 +75,7 @@ describe("a collector's route", () => {
 
     await updateDevice(app, { isOnline: false });
 
-    expect(
-      await screen.findByText('Sin conexión. Última actualización: Hoy, 11:00'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Sin conexión. Actualizado · Hoy, 11:00')).toBeOnTheScreen();
     expect(screen.getByText('Ramón Ibáñez')).toBeOnTheScreen();
   });
 

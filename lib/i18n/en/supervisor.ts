@@ -2,7 +2,7 @@ import type { es } from '../es';
 
 export const supervisor: typeof es.supervisor = {
   refresh: {
-    updatedAt: 'Last updated: %{dateTime}',
+    updatedAt: 'Updated · %{dateTime}',
     offline: 'No connection.',
     failed: 'Could not refresh.',
     neverLoaded: {

@@ -2,7 +2,7 @@ import type { es } from '../es';
 
 export const sync: typeof es.sync = {
   title: 'Sync Queue',
-  lastSync: 'Last sync: %{dateTime}',
+  lastSync: 'Last sync · %{dateTime}',
   neverSynced: 'Not synced yet',
   sendNow: 'Sync now',
   stillOffline: 'Still no connection. Everything will sync when the signal returns.',

@@ -1,6 +1,6 @@
 export const supervisor = {
   refresh: {
-    updatedAt: 'Última actualización: %{dateTime}',
+    updatedAt: 'Actualizado · %{dateTime}',
     offline: 'Sin conexión.',
     failed: 'No se pudo actualizar.',
     neverLoaded: {

@@ -1,6 +1,6 @@
 export const sync = {
   title: 'Envíos',
-  lastSync: 'Última sincronización: %{dateTime}',
+  lastSync: 'Última sincronización · %{dateTime}',
   neverSynced: 'Aún sin sincronizar',
   sendNow: 'Enviar ahora',
   stillOffline: 'Sigues sin conexión. Todo se enviará al volver la señal.',
@@ -60,7 +60,7 @@ export const sync = {
   },
   photoUnavailable: '%{name}, no disponible',
   locationTitle: { borrower: 'Ubicación del acreditado', guarantee: 'Ubicación de garantía' },
-  nextRetry: 'reintento %{time}',
+  nextRetry: 'reintento a las %{time}',
   attemptsExhausted: 'El servidor no respondió después de %{attemptCount} intentos.',
   discard: {
     action: 'Descartar',
