@@ -11,7 +11,7 @@ import { listQueueEntries, type QueueEntry } from '@/lib/db/queue-view';
 import { saveProcedure } from '@/lib/db/save-procedure';
 import type { SyncState } from '@/lib/db/schema';
 import type { LocationFix } from '@/lib/device/services';
-import type { ProcedureFields } from '@/lib/domain/procedure-form';
+import { EMPTY_PROCEDURE_FORM, type ProcedureFields } from '@/lib/domain/procedure-form';
 
 type Storage = Pick<UserSession, 'user' | 'company' | 'database' | 'photoFiles'>;
 
@@ -40,7 +40,7 @@ export async function recordDraft(
   { visitId = VISIT_ID, photoCount = 0 }: { visitId?: string; photoCount?: number } = {},
 ): Promise<string> {
   const id = randomUUID();
-  await saveDraft(storage.database, { id, visitId });
+  await saveDraft(storage.database, { id, visitId, form: EMPTY_PROCEDURE_FORM });
 
   for (let index = 0; index < photoCount; index += 1) {
     await recordPhoto(storage, id);

@@ -2,23 +2,21 @@ import { EMPTY_PROCEDURE_FORM } from '@/lib/domain/procedure-form';
 import { recordDraft, recordProcedure, VISIT_ID } from '@/test/field-work';
 import { createTestPhone, restartPhone } from '@/test/test-phone';
 
-import { discardDraft, getCapturingDraft, getDraft, saveDraft } from './drafts';
+import { discardDraft, getDraft, saveDraft } from './drafts';
 import { countUnsyncedWork } from './queue-counts';
 
 const FORM = { ...EMPTY_PROCEDURE_FORM, notes: 'Nadie abrió' };
 
-it('restores the form, the photos and the capture in progress after a crash', async () => {
+it('restores the form and the photos after a crash', async () => {
   const phone = await createTestPhone();
   const id = await recordDraft(phone, { photoCount: 1 });
   await saveDraft(phone.database, { id, visitId: VISIT_ID, form: FORM });
-  await saveDraft(phone.database, { id, visitId: VISIT_ID, pendingPhotoTag: 'document' });
 
   const { database } = await restartPhone(phone);
 
-  expect(await getCapturingDraft(database)).toMatchObject({
+  expect(await getDraft(database, VISIT_ID)).toMatchObject({
     id,
     form: FORM,
-    pendingPhotoTag: 'document',
     photos: [{ syncState: 'local' }],
   });
 });

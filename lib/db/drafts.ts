@@ -1,7 +1,5 @@
 import { eq, isNotNull, ne, type SQL } from 'drizzle-orm';
 
-import { EMPTY_PROCEDURE_FORM } from '@/lib/domain/procedure-form';
-
 import type { Database } from './database';
 import { deleteOrphanFiles, type PhotoStorage } from './photo-files';
 import { listPhotos, type StoredPhoto } from './photos';
@@ -11,8 +9,7 @@ type DraftRow = typeof drafts.$inferSelect;
 
 export type Draft = DraftRow & { photos: StoredPhoto[] };
 
-/** A field that is omitted keeps its stored value. */
-export type DraftUpdate = Pick<DraftRow, 'id' | 'visitId'> & Partial<DraftRow>;
+type DraftUpdate = Pick<DraftRow, 'id' | 'visitId' | 'form'>;
 
 function findDraft(database: Database, condition: SQL): Promise<Draft | null> {
   return database.read(async (db) => {
@@ -68,7 +65,7 @@ export function saveDraft(database: Database, update: DraftUpdate): Promise<void
 
     // A debounced edit can arrive after the procedure is saved.
     if (!procedure) {
-      await db.insert(drafts).values({ ...update, form: update.form ?? EMPTY_PROCEDURE_FORM });
+      await db.insert(drafts).values(update);
       markChanged('drafts', 'credits', 'queue', 'routes');
     }
   });

@@ -12,7 +12,6 @@ type CaptureServices = Pick<DeviceServices, 'camera' | 'random'>;
 
 export type CaptureDetails = Pick<NewPhoto, 'tag' | 'point'>;
 
-/** Unlike `saveDraft`, this never creates a draft that the user discarded during the capture. */
 async function setPendingPhotoTag(
   database: Database,
   draftId: string,

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type {
   Borrower,
@@ -16,17 +16,9 @@ import { countVisits, getVisitStatus, type VisitCounts } from '@/lib/domain/visi
 
 import type { Database, SqlExecutor } from './database';
 import { getBorrowerCaptures, listGuarantees } from './locations';
+import { getPromisesAndPayments } from './promises';
 import { findRoute, type RouteKey } from './routes';
-import { groupRows } from './rows';
-import {
-  borrowers,
-  credits,
-  drafts,
-  procedures,
-  statementLines,
-  visits,
-  type StoredRoute,
-} from './schema';
+import { borrowers, credits, drafts, procedures, visits, type StoredRoute } from './schema';
 
 export interface VisitSummary {
   id: string;
@@ -76,41 +68,6 @@ function listRouteProcedures(db: SqlExecutor, routeId: string) {
     .innerJoin(procedures, eq(procedures.creditId, visits.creditId))
     .where(and(eq(visits.routeId, routeId), eq(procedures.visitId, visits.id)))
     .orderBy(procedures.createdAt);
-}
-
-async function getPromisesAndPayments(db: SqlExecutor, creditIds: SQLWrapper) {
-  // With max(), SQLite takes the other columns of a group from the row that has the maximum.
-  const latestPromises = db
-    .select({
-      creditId: procedures.creditId,
-      createdAt: sql`max(${procedures.createdAt})`.as('createdAt'),
-      localDate: procedures.localDate,
-      promiseCents: sql<number>`${procedures.promiseCents}`.as('promiseCents'),
-      promiseDate: sql<string>`${procedures.promiseDate}`.as('promiseDate'),
-    })
-    .from(procedures)
-    .where(and(inArray(procedures.creditId, creditIds), eq(procedures.outcome, 'promise')))
-    .groupBy(procedures.creditId)
-    .as('latest_promises');
-
-  const promises = await db.select().from(latestPromises);
-  const payments = await db
-    .select({
-      creditId: statementLines.creditId,
-      date: statementLines.date,
-      paymentCents: statementLines.paymentCents,
-    })
-    .from(latestPromises)
-    .innerJoin(statementLines, eq(statementLines.creditId, latestPromises.creditId))
-    .where(
-      and(gt(statementLines.paymentCents, 0), gte(statementLines.date, latestPromises.localDate)),
-    )
-    .orderBy(statementLines.lineIndex);
-
-  return {
-    promiseByCredit: new Map(promises.map((promise) => [promise.creditId, promise])),
-    paymentsByCredit: groupRows(payments, ({ creditId }) => creditId),
-  };
 }
 
 async function listVisitSummaries(

@@ -1,207 +1,87 @@
-import { randomUUID } from 'node:crypto';
+import { COLLECTOR } from '@/test/accounts';
+import { buildRouteBundle } from '@/test/factories';
+import { recordDraft, recordLocation, recordProcedure } from '@/test/field-work';
+import { createTestPhone, readRoute, restartPhone, TODAY } from '@/test/test-phone';
 
-import { getRouteView } from '@/lib/db/route-view';
-import { dismissRouteNotice } from '@/lib/db/routes';
-import { COLLECTOR, SECOND_COLLECTOR } from '@/test/accounts';
-import { buildRouteBundle, buildUser } from '@/test/factories';
-import {
-  listSyncStates,
-  recordDraft,
-  recordLocation,
-  recordProcedure,
-  VISIT_ID,
-} from '@/test/field-work';
-import {
-  createSupervisorApi,
-  createTestPhone,
-  readRoute,
-  restartPhone,
-  TODAY,
-} from '@/test/test-phone';
+it('is blocked by an unsynced procedure of the route', async () => {
+  const phone = await createTestPhone();
+  await recordProcedure(phone);
 
-const OTHER_VISIT_ID = randomUUID();
+  expect(await phone.syncEngine.downloadRoute(TODAY)).toBe('blocked');
+});
 
-describe('download', () => {
-  it('is blocked by an unsynced procedure of the route', async () => {
-    const phone = await createTestPhone();
-    await recordProcedure(phone);
+it('is not blocked by an unsynced procedure of another route', async () => {
+  const tomorrowBundle = buildRouteBundle(COLLECTOR, { route: { date: '2027-01-09' } });
+  const phone = await createTestPhone({ otherBundles: [tomorrowBundle] });
+  await recordProcedure(phone);
 
-    expect(await phone.syncEngine.downloadRoute(TODAY)).toBe('blocked');
-  });
+  expect(await phone.syncEngine.downloadRoute('2027-01-09')).toBe('downloaded');
+});
 
-  it('is not blocked by an unsynced procedure of another route', async () => {
-    const tomorrowBundle = buildRouteBundle(COLLECTOR, { route: { date: '2027-01-09' } });
-    const phone = await createTestPhone({ otherBundles: [tomorrowBundle] });
-    await recordProcedure(phone);
+it('keeps a draft and an unsynced location', async () => {
+  const phone = await createTestPhone();
+  await recordDraft(phone);
+  await recordLocation(phone);
 
-    expect(await phone.syncEngine.downloadRoute('2027-01-09')).toBe('downloaded');
-  });
+  expect(await phone.syncEngine.downloadRoute(TODAY)).toBe('downloaded');
 
-  it('keeps a draft and an unsynced location', async () => {
-    const phone = await createTestPhone();
-    await recordDraft(phone);
-    await recordLocation(phone);
+  expect((await readRoute(phone)).visits).toMatchObject([
+    { hasDraft: true, borrower: { capturedLat: 19.39612 } },
+  ]);
+});
 
-    expect(await phone.syncEngine.downloadRoute(TODAY)).toBe('downloaded');
+it('rejects for a date without a route', async () => {
+  const { syncEngine } = await createTestPhone();
 
-    expect((await readRoute(phone)).visits).toMatchObject([
-      { hasDraft: true, borrower: { capturedLat: 19.39612 } },
-    ]);
-  });
-
-  it('rejects for a date without a route', async () => {
-    const { syncEngine } = await createTestPhone();
-
-    await expect(syncEngine.downloadRoute('2027-01-09')).rejects.toMatchObject({
-      code: 'route_not_found',
-    });
-  });
-
-  it('leaves the route unchanged behind a captive portal', async () => {
-    const phone = await createTestPhone();
-    const expectedRoute = await readRoute(phone);
-    phone.server.setFault('captive_portal');
-
-    await expect(phone.syncEngine.downloadRoute(TODAY)).rejects.toMatchObject({
-      kind: 'invalid_response',
-    });
-
-    expect(await readRoute(phone)).toEqual(expectedRoute);
-  });
-
-  it.each([3, 6, 9, 12])(
-    'leaves the old route whole after a crash at statement %i',
-    async (statementCount) => {
-      const phone = await createTestPhone({
-        visits: [{ guarantees: [{ lat: 19.4, lng: -99.1 }] }, {}],
-      });
-      const expectedRoute = await readRoute(phone);
-      phone.server.data.visits.pop();
-      phone.server.data.credits = phone.bundle.credits.map((credit) => ({
-        ...credit,
-        daysPastDue: 999,
-      }));
-      phone.connection.scheduleCrash(statementCount);
-
-      void phone.syncEngine.downloadRoute(TODAY);
-      await phone.connection.crashed;
-
-      expect(await readRoute(await restartPhone(phone))).toEqual(expectedRoute);
-    },
-  );
-
-  it('keeps a visit visited when its procedure is saved and synced while the download is in flight', async () => {
-    const phone = await createTestPhone();
-    phone.server.setFault(({ path }) => (path === '/routes' ? { delayMs: 5000 } : null));
-    const download = phone.syncEngine.downloadRoute(TODAY);
-    await jest.advanceTimersByTimeAsync(1000);
-
-    await recordProcedure(phone);
-    phone.server.setFault(({ path }) => (path === '/routes/status' ? 'drop' : null));
-    void phone.syncEngine.sync();
-    await jest.advanceTimersByTimeAsync(4000);
-
-    expect(await download).toBe('downloaded');
-    expect((await readRoute(phone)).visits).toMatchObject([{ status: 'visited' }]);
+  await expect(syncEngine.downloadRoute('2027-01-09')).rejects.toMatchObject({
+    code: 'route_not_found',
   });
 });
 
-describe('status pull', () => {
-  async function createPhoneWithReassignedVisit() {
-    const phone = await createTestPhone();
-    await createSupervisorApi(phone).reassignVisit(VISIT_ID, { collectorId: SECOND_COLLECTOR.id });
+it('leaves the route unchanged behind a captive portal', async () => {
+  const phone = await createTestPhone();
+  const expectedRoute = await readRoute(phone);
+  phone.server.setFault('captive_portal');
 
-    return phone;
-  }
-
-  it('marks a reassigned visit and raises its notice', async () => {
-    const phone = await createPhoneWithReassignedVisit();
-
-    await phone.syncEngine.sync();
-
-    expect((await readRoute(phone)).visits).toMatchObject([
-      { status: 'reassigned', notice: 'reassigned' },
-    ]);
+  await expect(phone.syncEngine.downloadRoute(TODAY)).rejects.toMatchObject({
+    kind: 'invalid_response',
   });
 
-  it('does not raise a dismissed notice again', async () => {
-    const phone = await createPhoneWithReassignedVisit();
-    await phone.syncEngine.sync();
-    await dismissRouteNotice(phone.database, phone.bundle.route.id);
+  expect(await readRoute(phone)).toEqual(expectedRoute);
+});
 
-    await phone.syncEngine.sync();
-    await phone.syncEngine.downloadRoute(TODAY);
-
-    expect((await readRoute(phone)).visits).toMatchObject([{ notice: null }]);
-  });
-
-  it('still uploads a procedure of a reassigned visit', async () => {
-    const phone = await createPhoneWithReassignedVisit();
-    await phone.syncEngine.sync();
-    await recordProcedure(phone);
-
-    await phone.syncEngine.sync();
-
-    expect(await listSyncStates(phone)).toEqual(['synced']);
-  });
-
-  it('merges in a received visit while a procedure is unsynced', async () => {
-    const colleagueBundle = buildRouteBundle(SECOND_COLLECTOR, {
-      route: { date: TODAY },
-      visits: [{ id: OTHER_VISIT_ID, borrower: { fullName: 'Ramón Ibáñez' } }],
+it.each([3, 6, 9, 12])(
+  'leaves the old route whole after a crash at statement %i',
+  async (statementCount) => {
+    const phone = await createTestPhone({
+      visits: [{ guarantees: [{ lat: 19.4, lng: -99.1 }] }, {}],
     });
-    const phone = await createTestPhone({ otherBundles: [colleagueBundle] });
-    await createSupervisorApi(phone).reassignVisit(OTHER_VISIT_ID, { collectorId: COLLECTOR.id });
-    phone.server.setFault(({ method }) => (method === 'POST' ? 500 : null));
-    await recordProcedure(phone);
+    const expectedRoute = await readRoute(phone);
+    phone.server.data.visits.pop();
+    phone.server.data.credits = phone.bundle.credits.map((credit) => ({
+      ...credit,
+      daysPastDue: 999,
+    }));
+    phone.connection.scheduleCrash(statementCount);
 
-    await phone.syncEngine.sync();
+    void phone.syncEngine.downloadRoute(TODAY);
+    await phone.connection.crashed;
 
-    expect((await readRoute(phone)).visits).toMatchObject([
-      { status: 'visited', notice: null },
-      { status: 'pending', notice: 'received', borrower: { fullName: 'Ramón Ibáñez' } },
-    ]);
-  });
+    expect(await readRoute(await restartPhone(phone))).toEqual(expectedRoute);
+  },
+);
 
-  it('stores an early closing time', async () => {
-    const phone = await createTestPhone();
-    phone.server.data.routes = [{ ...phone.bundle.route, closesAt: '2027-01-08T16:00:00.000Z' }];
+it('keeps a visit visited when its procedure is saved and synced while the download is in flight', async () => {
+  const phone = await createTestPhone();
+  phone.server.setFault(({ path }) => (path === '/routes' ? { delayMs: 5000 } : null));
+  const download = phone.syncEngine.downloadRoute(TODAY);
+  await jest.advanceTimersByTimeAsync(1000);
 
-    await phone.syncEngine.sync();
+  await recordProcedure(phone);
+  phone.server.setFault(({ path }) => (path === '/routes/status' ? 'drop' : null));
+  void phone.syncEngine.sync();
+  await jest.advanceTimersByTimeAsync(4000);
 
-    expect((await readRoute(phone)).route.closesAt).toBe('2027-01-08T16:00:00.000Z');
-  });
-
-  it('makes no query stale when nothing changed', async () => {
-    const { database, syncEngine } = await createTestPhone();
-    const onChange = jest.fn();
-    database.watchChanges(onChange);
-
-    await syncEngine.sync();
-
-    expect(onChange).not.toHaveBeenCalled();
-  });
-
-  it('leaves the first download to the collector', async () => {
-    const { database, bundle, syncEngine } = await createTestPhone({ isDownloaded: false });
-
-    await syncEngine.sync();
-
-    expect(await getRouteView(database, bundle.route)).toBeNull();
-  });
-
-  it.each([
-    { timeZone: 'America/Tijuana', now: '2027-01-08T23:30:00-08:00', date: '2027-01-08' },
-    { timeZone: 'America/Cancun', now: '2027-01-09T00:30:00-05:00', date: '2027-01-09' },
-  ])('pulls the route of $date at $now in $timeZone', async ({ timeZone, now, date }) => {
-    const { server, syncEngine } = await createTestPhone({
-      user: buildUser({ timeZone }),
-      route: { date },
-    });
-    jest.setSystemTime(Date.parse(now));
-
-    await syncEngine.sync();
-
-    expect(server.requests.at(-1)).toMatchObject({ path: '/routes/status', query: { date } });
-  });
+  expect(await download).toBe('downloaded');
+  expect((await readRoute(phone)).visits).toMatchObject([{ status: 'visited' }]);
 });

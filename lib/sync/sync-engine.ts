@@ -10,7 +10,8 @@ import {
 import { logError } from '@/lib/device/error-log';
 
 import { checkConnection } from './connection';
-import { downloadRoute, pullRouteStatus, type DownloadResult } from './route-download';
+import { downloadRoute, type DownloadResult } from './route-download';
+import { pullRouteStatus } from './status-pull';
 import type { SyncContext, SyncDependencies } from './sync-context';
 import { createSyncStatusStore, type SyncStatusStore } from './sync-status';
 import { watchTriggers } from './triggers';
