@@ -24,6 +24,8 @@ export interface VisitSummary {
   id: string;
   order: number;
   status: VisitStatus;
+  /** The outcome of the visit's newest procedure. */
+  outcome: ProcedureOutcome | null;
   /** A change of assignment that the collector has not dismissed. */
   notice: typeof visits.$inferSelect.notice;
   credit: Credit;
@@ -94,6 +96,7 @@ async function listVisitSummaries(
       id: visit.id,
       order: visit.order,
       status: getVisitStatus(visit.serverStatus, latestOutcomes.get(visit.id)),
+      outcome: latestOutcomes.get(visit.id) ?? null,
       notice: visit.notice,
       credit,
       borrower,
