@@ -38,7 +38,7 @@ export interface VisitSummary {
   payments: Pick<StatementLine, 'date' | 'paymentCents'>[];
 }
 
-export interface GuaranteePin {
+interface GuaranteePin {
   visitId: string;
   guarantee: Guarantee;
   point: GeoPoint;
