@@ -15,10 +15,17 @@ const LETTER_PAGE = {
   textZoom: 100,
 };
 
+/**
+ * The receiving app can read a PDF after the share sheet closes, so it is deleted only at the next
+ * share or launch.
+ */
+export async function deleteSharedPdfs(): Promise<void> {
+  deleteModuleCache('Print');
+}
+
 export const documents: DocumentService = {
   async sharePdf({ html, fileName }) {
-    // The receiving app can read a PDF after the share sheet closes, so the next share deletes it.
-    deleteModuleCache('Print');
+    await deleteSharedPdfs();
 
     const { uri } = await printToFileAsync({ html, ...LETTER_PAGE });
     const file = new File(uri);
