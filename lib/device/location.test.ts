@@ -102,6 +102,16 @@ describe('watchFixes', () => {
     expect(onFix).toHaveBeenLastCalledWith(expect.objectContaining({ timestampMs }));
   });
 
+  it('drops a position with a negative accuracy', () => {
+    const onFix = jest.fn();
+    location.watchFixes(onFix);
+    const [, emitPosition] = expoLocation.watchPositionAsync.mock.lastCall;
+
+    emitPosition({ coords: { accuracy: -1 } });
+
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
   it('asks for fixes while the phone does not move', () => {
     location.watchFixes(jest.fn());
 

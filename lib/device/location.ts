@@ -29,6 +29,11 @@ async function resolveAccess(
   return permission.granted && isApproximate ? 'approximate' : getPermissionState(permission);
 }
 
+// iOS marks invalid coordinates with a negative accuracy.
+function hasValidCoordinates({ coords }: Location.LocationObject): boolean {
+  return (coords.accuracy ?? 0) >= 0;
+}
+
 function createFix({ coords, timestamp, mocked }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
@@ -59,7 +64,9 @@ export const location: LocationService = {
       const isLive = Platform.OS === 'android' && !isFirstFix;
       isFirstFix = false;
 
-      onFix(createFix(isLive ? { ...position, timestamp: Date.now() } : position));
+      if (hasValidCoordinates(position)) {
+        onFix(createFix(isLive ? { ...position, timestamp: Date.now() } : position));
+      }
     }
 
     const subscription = Location.watchPositionAsync(WATCH_OPTIONS, handlePosition, logError).catch(
