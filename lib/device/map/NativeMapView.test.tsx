@@ -18,7 +18,7 @@ jest.mock('react-native-maps', () => {
     }
   }
 
-  return { __esModule: true, default: MockMapView, Marker: 'Marker' };
+  return { __esModule: true, default: MockMapView, Marker: 'Marker', Circle: 'Circle' };
 });
 
 const POINTS = [
@@ -122,4 +122,13 @@ it('reports a press on a marker', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Visit 13' }));
 
   expect(MARKER.onPress).toHaveBeenCalledTimes(1);
+});
+
+it('draws the position beneath the lowest pin, because the top marker takes a tap', async () => {
+  const userFix = { ...MARKER.point, accuracyM: 10, timestampMs: 0, isMocked: false };
+
+  await render(buildMap({ userFix, markers: [{ ...MARKER, zIndex: 1 }] }));
+
+  const positionMarker = screen.getByTestId('user-position').parent;
+  expect(positionMarker?.props.zIndex).toBeLessThan(getMarkerProps()?.zIndex);
 });
