@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const MAX_TERM_MONTHS = 600;
+
 const MAX_AMOUNT_CENTS = 99_999_999_999;
 const MAX_KEY_LENGTH = 200;
 const REPLACEMENT_CHARACTER = '\uFFFD';

@@ -1,8 +1,8 @@
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 /** The clock that the sender of an ISO 8601 instant saw. */
-export interface LocalTime {
+interface LocalTime {
   /** YYYY-MM-DD */
   date: string;
   /** HH:mm */

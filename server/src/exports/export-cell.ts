@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../common/time.js';
+
 /** A value as each format writes it: text for CSV, and a typed, formatted cell for XLSX. */
 export type ExportCell =
   | string
@@ -5,8 +7,6 @@ export type ExportCell =
   | null
   | { value: number; format: string; text: string }
   | { value: Date; format: string; text: string };
-
-const MS_PER_MINUTE = 60_000;
 
 export function buildAmountCell(cents: number | null | undefined): ExportCell {
   if (cents === null || cents === undefined) {
@@ -24,7 +24,7 @@ export function buildDateCell(isoDate: string | null): ExportCell {
 
 /** A spreadsheet has no time zones, so the cell's UTC fields hold the collector's local time. */
 export function buildLocalTimeCell(instant: string, utcOffsetMinutes: number): ExportCell {
-  const value = new Date(Date.parse(instant) + utcOffsetMinutes * MS_PER_MINUTE);
+  const value = new Date(Date.parse(instant) + utcOffsetMinutes * MINUTE_MS);
   const text = value.toISOString().slice(0, 19).replace('T', ' ');
 
   return { value, format: 'dd/mm/yyyy hh:mm', text };

@@ -50,7 +50,7 @@ const creditSchema = z
   })
   .meta({ id: 'Credit' });
 
-// Its amounts can be negative: a reversal, or a balance in the borrower's favour.
+// A running balance in the borrower's favour is negative.
 const statementLineSchema = z
   .object({
     id: uuidSchema,

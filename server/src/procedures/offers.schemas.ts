@@ -5,6 +5,7 @@ import {
   dateSchema,
   keySchema,
   makeOptional,
+  MAX_TERM_MONTHS,
   uuidSchema,
 } from '../common/field.schemas.js';
 import { offerResponse } from '../database/schema/index.js';
@@ -14,7 +15,7 @@ const MAX_SIGNATURE_POINT_COUNT = 5000;
 const MAX_PRODUCT_NAME_LENGTH = 1000;
 
 const offerResponseSchema = z.enum(offerResponse.enumValues).meta({ id: 'OfferResponse' });
-const termMonthsSchema = z.int32().min(1);
+const termMonthsSchema = z.int().min(1).max(MAX_TERM_MONTHS);
 
 const signatureSchema = z
   .array(z.array(z.object({ x: z.int().min(0).max(1000), y: z.int().min(0).max(500) })))

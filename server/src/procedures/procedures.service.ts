@@ -76,17 +76,16 @@ export class ProceduresService {
       reviewFlags,
       reviewedAt: null,
       reviewedByName: null,
-      offer: request.offer && (await this.buildOffer(request.id, request.offer, visit)),
+      offer: request.offer && (await this.buildOffer(request.id, request.offer)),
       photos: [],
     };
   }
 
-  /** Keeps the terms that the borrower was shown, and fills in only what the request omits. */
-  private async buildOffer(
-    procedureId: string,
-    offer: OfferRequest,
-    visit: OwnVisit,
-  ): Promise<Offer> {
+  /**
+   * Fills in what the request omits, except the balance: the server's may be newer than the one
+   * that the borrower was shown, and the collector may no longer have access to it.
+   */
+  private async buildOffer(procedureId: string, offer: OfferRequest): Promise<Offer> {
     const product =
       offer.productId === null ? undefined : await this.portfolio.findProduct(offer.productId);
 
@@ -96,8 +95,6 @@ export class ProceduresService {
       productName: offer.productName ?? product?.name ?? null,
       appliedKind: offer.appliedKind ?? product?.kind ?? null,
       totalCents: offer.totalCents ?? offer.settlementCents,
-      balanceCents: offer.balanceCents ?? visit.balanceCents,
-      balanceAsOfDate: offer.balanceAsOfDate ?? visit.balanceAsOfDate,
     };
   }
 

@@ -12,7 +12,6 @@ export interface OwnVisit {
   creditId: string;
   borrowerId: string;
   balanceCents: number;
-  balanceAsOfDate: string;
   registeredLocation: { lat: number | null; lng: number | null };
 }
 
@@ -34,7 +33,6 @@ export class VisitsService {
         creditId: credits.id,
         borrowerId: credits.borrowerId,
         balanceCents: credits.balanceCents,
-        balanceAsOfDate: credits.balanceAsOfDate,
         registeredLocation: { lat: borrowers.registeredLat, lng: borrowers.registeredLng },
       })
       .from(visits)

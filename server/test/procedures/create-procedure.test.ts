@@ -71,6 +71,14 @@ describe('POST /procedures', () => {
     expect(response.body.collectorId).toBe(collector.id);
   });
 
+  it("ignores the phone's own fields", async () => {
+    const { collector, visit } = await api.createAssignment();
+
+    const response = await postProcedure(collector, visit, { syncState: 'local', serverAt: null });
+
+    expect(response.status).toBe(201);
+  });
+
   it('accepts a procedure for a route that closed 30 days ago', async () => {
     const { collector, visit } = await api.createAssignment({ closesAt: getInstantInDays(-30) });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { setUpApi } from '../support/api.js';
+import { getInstantInDays } from '../support/factories.js';
 import {
   buildError,
   buildOffer,
@@ -37,8 +38,8 @@ describe('POST /procedures with an offer', () => {
     expect(await downloadRoute(collector)).toMatchObject({ procedures: [{ offer }] });
   });
 
-  it('fills omitted fields from the product and the credit', async () => {
-    const { collector, credit, visit } = await api.createAssignment();
+  it('fills omitted fields from the product', async () => {
+    const { collector, visit } = await api.createAssignment();
     const product = await api.createProduct({ name: 'Quita 40', kind: 'settlement_discount' });
     const offer = buildOffer({ productId: product.id, settlementCents: 600_000 });
 
@@ -48,9 +49,15 @@ describe('POST /procedures with an offer', () => {
       productName: 'Quita 40',
       appliedKind: 'settlement_discount',
       totalCents: 600_000,
-      balanceCents: credit.balanceCents,
-      balanceAsOfDate: credit.balanceAsOfDate,
     });
+  });
+
+  it('does not reveal the current balance 30 days after the route closed', async () => {
+    const { collector, visit } = await api.createAssignment({ closesAt: getInstantInDays(-30) });
+
+    const response = await postProcedure(collector, visit, { offer: buildOffer() });
+
+    expect(response.body.offer).toMatchObject({ balanceCents: null, balanceAsOfDate: null });
   });
 
   it('accepts a product that is not in the catalogue', async () => {
@@ -83,6 +90,7 @@ describe('POST /procedures with an offer', () => {
 
   it.each([
     ['a capacity of zero', { monthlyCapacityCents: 0 }],
+    ['a term of 601 months', { termMonths: 601 }],
     ['an acceptance with no product', { productId: null }],
     ['no_solution with a product', { response: 'no_solution' }],
     ['a signature of 5001 points', { signature: [buildSignature(5001).flat()] }],

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { MAX_TERM_MONTHS } from '../../common/field.schemas.js';
 import type { Transaction } from '../../database/database.js';
 import { productKind, solutionProducts } from '../../database/schema/index.js';
 import { AMOUNT } from '../cells/amount-cells.js';
@@ -8,8 +9,6 @@ import type { ImportDefinition } from '../import-definition.js';
 import { upsertRows } from '../merge.js';
 import { rejectDuplicates, rejectRows } from '../row-checks.js';
 import { OPTIONAL } from './shared-columns.js';
-
-const MAX_TERM_MONTHS = 600;
 
 const TERM_MONTHS = createIntegerType(1, MAX_TERM_MONTHS);
 
