@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type Config, getContactHours } from '../config/config.js';
 import { CONFIG } from '../config/config.module.js';
@@ -16,11 +15,10 @@ import { SessionsService } from './sessions.service.js';
 
 const supervisors = alias(users, 'supervisors');
 
+type Account = typeof users.$inferSelect;
+
 @Injectable()
 export class AuthService {
-  /** Verified for an unknown email, so that response time does not reveal which accounts exist. */
-  private readonly dummyPasswordHash = hashPassword(randomUUID());
-
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     @Inject(DATABASE) private readonly db: Database,
@@ -30,13 +28,12 @@ export class AuthService {
 
   async logIn({ email, password }: LoginRequest, ipAddress: string): Promise<Session> {
     const [account] = await this.db.select().from(users).where(eq(users.email, email));
-    const passwordHash = account?.passwordHash ?? (await this.dummyPasswordHash);
 
     const isCorrect = await this.throttle.verifyAttempt({
       email,
       ipAddress,
       password,
-      passwordHash,
+      passwordHash: account?.passwordHash,
     });
     if (account === undefined || !isCorrect) {
       throw new ApiException('wrong_credentials');
@@ -47,6 +44,8 @@ export class AuthService {
     }
 
     const { token, expiresAt } = await this.sessions.createSession(account.id);
+    await this.assertPasswordUnchanged(account);
+
     return { token, expiresAt, user: await this.getUser(account.id), company: this.getCompany() };
   }
 
@@ -73,9 +72,32 @@ export class AuthService {
 
     const passwordHash = await hashPassword(request.newPassword);
     await runTransaction(this.db, async (transaction) => {
-      await transaction.update(users).set({ passwordHash }).where(eq(users.id, caller.id));
+      const { rowCount } = await transaction
+        .update(users)
+        .set({ passwordHash })
+        .where(buildSamePasswordCondition(account));
+      if (rowCount === 0) {
+        throw new ApiException('wrong_current_password');
+      }
+
       await this.sessions.revokeOtherSessions(transaction, caller);
     });
+  }
+
+  /**
+   * A password change revokes only the sessions that exist by then, so a new session is checked
+   * against it afterwards. The lock waits for a change that has not committed yet.
+   */
+  private async assertPasswordUnchanged(account: Account): Promise<void> {
+    const [user] = await this.db
+      .select({ id: users.id })
+      .from(users)
+      .where(buildSamePasswordCondition(account))
+      .for('share');
+
+    if (user === undefined) {
+      throw new ApiException('wrong_credentials');
+    }
   }
 
   private getUser(userId: string): Promise<Session['user']> {
@@ -104,4 +126,9 @@ export class AuthService {
       contactHours: getContactHours(this.config),
     };
   }
+}
+
+/** Matches the account's row unless its password has changed since `account` was read. */
+function buildSamePasswordCondition(account: Account) {
+  return and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, lte, sql } from 'drizzle-orm';
 import { type Database, getOnlyRow } from '../database/database.js';
@@ -5,7 +6,7 @@ import { DATABASE } from '../database/database.module.js';
 import { NOW } from '../database/schema/columns.js';
 import { passwordAttempts } from '../database/schema/index.js';
 import { ApiException } from '../errors/api-exception.js';
-import { verifyPassword } from './password.js';
+import { hashPassword, verifyPassword } from './password.js';
 import { computeSha256 } from './sha256.js';
 
 const MAX_ATTEMPT_COUNT = 10;
@@ -15,7 +16,8 @@ interface PasswordAttempt {
   email: string;
   ipAddress: string;
   password: string;
-  passwordHash: string;
+  /** Undefined when no account has this email. */
+  passwordHash: string | undefined;
 }
 
 /**
@@ -24,6 +26,9 @@ interface PasswordAttempt {
  */
 @Injectable()
 export class PasswordThrottleService {
+  /** Verified for an unknown email, so that response time does not reveal which accounts exist. */
+  private readonly dummyPasswordHash = hashPassword(randomUUID());
+
   constructor(@Inject(DATABASE) private readonly db: Database) {}
 
   async verifyAttempt({
@@ -32,14 +37,18 @@ export class PasswordThrottleService {
     password,
     passwordHash,
   }: PasswordAttempt): Promise<boolean> {
-    const keyHash = computeSha256(`${ipAddress} ${email}`);
+    // With passwordHash in the key, a password reset also restarts the count.
+    const keyHash = computeSha256([ipAddress, email, passwordHash].join(' '));
 
     // The attempt is counted before it is verified, so parallel guesses cannot exceed the limit.
     if ((await this.incrementAttemptCount(keyHash)) > MAX_ATTEMPT_COUNT) {
       throw new ApiException('too_many_attempts');
     }
 
-    const isCorrect = await verifyPassword(passwordHash, password);
+    const isCorrect = await verifyPassword(
+      passwordHash ?? (await this.dummyPasswordHash),
+      password,
+    );
     if (isCorrect) {
       await this.db.delete(passwordAttempts).where(eq(passwordAttempts.keyHash, keyHash));
     }

@@ -10,6 +10,7 @@ import { runCheck } from './row-checks.js';
 import { createStagingTable, stageRows } from './staging.js';
 import { openTable } from './tables/open-table.js';
 
+// Imports run one at a time.
 const LOCK_IMPORTS = sql`select pg_advisory_xact_lock(hashtext('imports'))`;
 
 interface ImportOptions {

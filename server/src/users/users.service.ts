@@ -119,10 +119,11 @@ export class UsersService {
     await this.updateAndRevokeSessions(id, { passwordHash: await hashPassword(password) });
   }
 
+  /** Expires the sessions and keeps their rows, in case the account is disabled next. */
   private async updateAndRevokeSessions(id: string, changes: Partial<typeof users.$inferInsert>) {
     await runTransaction(this.db, async (transaction) => {
       await transaction.update(users).set(changes).where(eq(users.id, id));
-      await transaction.delete(sessions).where(eq(sessions.userId, id));
+      await transaction.update(sessions).set({ expiresAt: NOW }).where(eq(sessions.userId, id));
     });
   }
 

@@ -9,16 +9,12 @@ const HOUR_MS = 3_600_000;
 
 const api = await setUpApi({ COMPANY_NAME: 'Cobranza del Valle', CONTACT_HOURS_END: '20:00' });
 
-function logIn(email: string, password: string) {
-  return api.anonymousClient.post('/auth/login').send({ email, password });
-}
-
 describe('POST /auth/login', () => {
   it('returns the user with their supervisor and without their password hash', async () => {
     const supervisor = await api.createUser({ role: 'supervisor', fullName: 'Sofía Paredes' });
     const user = await api.createUser({ supervisorId: supervisor.id, timeZone: 'America/Tijuana' });
 
-    const response = await logIn(user.email, PASSWORD).expect(200);
+    const response = await api.logIn(user.email, PASSWORD).expect(200);
 
     expect(response.body.user).toEqual({
       id: user.id,
@@ -35,7 +31,7 @@ describe('POST /auth/login', () => {
   it('returns the configured company', async () => {
     const user = await api.createUser();
 
-    const response = await logIn(user.email, PASSWORD);
+    const response = await api.logIn(user.email, PASSWORD);
 
     expect(response.body.company).toEqual({
       name: 'Cobranza del Valle',
@@ -47,7 +43,7 @@ describe('POST /auth/login', () => {
 
   it('returns a token that authenticates requests', async () => {
     const user = await api.createUser({ role: 'supervisor' });
-    const login = await logIn(user.email, PASSWORD);
+    const login = await api.logIn(user.email, PASSWORD);
 
     const response = await api.createClient(login.body.token).get('/procedures/flagged');
 
@@ -57,7 +53,7 @@ describe('POST /auth/login', () => {
   it('makes the token valid for 12 hours', async () => {
     const user = await api.createUser();
 
-    const response = await logIn(user.email, PASSWORD);
+    const response = await api.logIn(user.email, PASSWORD);
 
     expect((Date.parse(response.body.expiresAt) - Date.now()) / HOUR_MS).toBeCloseTo(12, 1);
   });
@@ -65,7 +61,7 @@ describe('POST /auth/login', () => {
   it('does not store the token itself', async () => {
     const user = await api.createUser();
 
-    const response = await logIn(user.email, PASSWORD);
+    const response = await api.logIn(user.email, PASSWORD);
 
     const rows = await api.db.select().from(sessions).where(eq(sessions.userId, user.id));
     expect(rows).toMatchObject([{ tokenHash: expect.not.stringContaining(response.body.token) }]);
@@ -74,7 +70,7 @@ describe('POST /auth/login', () => {
   it('ignores the case of the email and spaces around it', async () => {
     await api.createUser({ email: 'ana.robles@example.com' });
 
-    const response = await logIn(' Ana.Robles@Example.com ', PASSWORD);
+    const response = await api.logIn(' Ana.Robles@Example.com ', PASSWORD);
 
     expect(response.status).toBe(200);
   });
@@ -82,7 +78,7 @@ describe('POST /auth/login', () => {
   it('rejects a wrong password', async () => {
     const user = await api.createUser();
 
-    const response = await logIn(user.email, 'wrong password');
+    const response = await api.logIn(user.email, 'wrong password');
 
     expect(response).toMatchObject(buildError(401, 'wrong_credentials'));
   });
@@ -90,7 +86,7 @@ describe('POST /auth/login', () => {
   it.each(['nobody@example.com', 'not an email', 'nul\0@example.com'])(
     'answers the unknown email %j like a wrong password',
     async (email) => {
-      const response = await logIn(email, PASSWORD);
+      const response = await api.logIn(email, PASSWORD);
 
       expect(response).toMatchObject(buildError(401, 'wrong_credentials'));
     },
@@ -99,7 +95,7 @@ describe('POST /auth/login', () => {
   it('reports a disabled account after a correct password', async () => {
     const user = await api.createUser({ active: false });
 
-    const response = await logIn(user.email, PASSWORD);
+    const response = await api.logIn(user.email, PASSWORD);
 
     expect(response).toMatchObject(buildError(403, 'account_disabled'));
   });
@@ -107,7 +103,7 @@ describe('POST /auth/login', () => {
   it('does not reveal a disabled account after a wrong password', async () => {
     const user = await api.createUser({ active: false });
 
-    const response = await logIn(user.email, 'wrong password');
+    const response = await api.logIn(user.email, 'wrong password');
 
     expect(response).toMatchObject(buildError(401, 'wrong_credentials'));
   });

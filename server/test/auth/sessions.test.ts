@@ -9,10 +9,6 @@ const NEW_PASSWORD = 'a new long password';
 
 const api = await setUpApi();
 
-function logIn(user: { email: string }, password: string) {
-  return api.anonymousClient.post('/auth/login').send({ email: user.email, password });
-}
-
 function sendAuthenticatedRequest(token: string) {
   return api.createClient(token).get('/procedures/flagged');
 }
@@ -65,7 +61,7 @@ describe('POST /auth/logout', () => {
 
   it("keeps the user's other tokens", async () => {
     const user = await api.createSignedInUser({ role: 'supervisor' });
-    const otherLogin = await logIn(user, PASSWORD);
+    const otherLogin = await api.logIn(user.email, PASSWORD);
 
     await user.client.post('/auth/logout').expect(204);
 
@@ -79,13 +75,13 @@ describe('POST /auth/password', () => {
 
     await changePassword(user, PASSWORD, NEW_PASSWORD).expect(204);
 
-    expect(await logIn(user, NEW_PASSWORD)).toMatchObject({ status: 200 });
-    expect(await logIn(user, PASSWORD)).toMatchObject({ status: 401 });
+    expect(await api.logIn(user.email, NEW_PASSWORD)).toMatchObject({ status: 200 });
+    expect(await api.logIn(user.email, PASSWORD)).toMatchObject({ status: 401 });
   });
 
   it('revokes every token except the one that made the change', async () => {
     const user = await api.createSignedInUser({ role: 'supervisor' });
-    const otherLogin = await logIn(user, PASSWORD);
+    const otherLogin = await api.logIn(user.email, PASSWORD);
 
     await changePassword(user, PASSWORD, NEW_PASSWORD);
 

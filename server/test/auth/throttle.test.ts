@@ -11,10 +11,7 @@ const proxiedApi = await setUpApi({ TRUST_PROXY: ['loopback'] });
 const directApi = await setUpApi();
 
 function logIn(user: { email: string }, password: string, forwardedFor: string, api = proxiedApi) {
-  return api.anonymousClient
-    .post('/auth/login')
-    .set('X-Forwarded-For', forwardedFor)
-    .send({ email: user.email, password });
+  return api.logIn(user.email, password).set('X-Forwarded-For', forwardedFor);
 }
 
 function failLogins(count: number, user: { email: string }, api = proxiedApi) {

@@ -1,7 +1,7 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { setUpApi } from '../support/api.js';
 import { ROUTE_DATE } from '../support/factories.js';
-import { lockVisit, waitForBlockedQueries } from '../support/locks.js';
+import { lockRow, waitForBlockedQueries } from '../support/locks.js';
 import {
   buildError,
   downloadRoute,
@@ -20,23 +20,13 @@ function importRoute(collector: { email: string }, credit: { id: string }) {
   ]);
 }
 
-async function lockBorrower(credit: { borrowerId: string }) {
-  const connection = await api.db.$client.connect();
-  onTestFinished(() => connection.release(true));
-
-  await connection.query('begin');
-  await connection.query('select from borrowers where id = $1 for update', [credit.borrowerId]);
-
-  return { release: () => connection.query('commit') };
-}
-
 /** Sends a request while an import that replaces `visit` with `newCredit` is uncommitted. */
 async function sendDuringImport<Response>(
   { collector, visit }: Awaited<ReturnType<typeof api.createAssignment>>,
   newCredit: { id: string },
   sendRequest: () => PromiseLike<Response>,
 ) {
-  const lock = await lockVisit(api.db, visit);
+  const lock = await lockRow(api.db, 'visits', visit.id);
   const importResult = importRoute(collector, newCredit);
   await waitForBlockedQueries(api.db, 1);
   const response = Promise.resolve(sendRequest());
@@ -78,7 +68,7 @@ describe('a route import', () => {
     const { supervisor, visit } = await api.createAssignment();
     const colleague = await api.createColleague(supervisor);
     const newCredit = await api.createCredit();
-    const lock = await lockVisit(api.db, visit);
+    const lock = await lockRow(api.db, 'visits', visit.id);
     const reassignment = Promise.resolve(postReassignment(supervisor, visit, colleague));
     await waitForBlockedQueries(api.db, 1);
 
@@ -113,7 +103,7 @@ describe('while a credits import holds a new balance uncommitted', () => {
       clientName: CREDIT_ROW.cliente,
       balanceAsOfDate: CREDIT_ROW.fecha_corte,
     });
-    const lock = await lockBorrower(otherCredit);
+    const lock = await lockRow(api.db, 'borrowers', otherCredit.borrowerId);
     const importResult = importRows('credits', [
       { ...CREDIT_ROW, saldo_total: '33000.00' },
       { ...CREDIT_ROW, numero_credito: otherCredit.id },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDatabase, runTransaction } from '../../src/database/database.js';
 import { setUpApi } from '../support/api.js';
-import { lockVisit, waitForBlockedQueries } from '../support/locks.js';
+import { lockRow, waitForBlockedQueries } from '../support/locks.js';
 import { captureLogLines } from '../support/logs.js';
 import {
   buildError,
@@ -89,7 +89,7 @@ describe('a connection that is terminated', () => {
   it('in a transaction fails the request, and the retry stores it once', async () => {
     const { collector, visit } = await api.createAssignment();
     const request = { id: randomUUID(), offer: buildOffer() };
-    const lock = await lockVisit(api.db, visit);
+    const lock = await lockRow(api.db, 'visits', visit.id);
     const interruptedResponse = Promise.resolve(postProcedure(collector, visit, request));
     await waitForBlockedQueries(api.db, 1);
 

@@ -6,7 +6,7 @@ import { createApp } from '../../src/create-app.js';
 import { openDatabase } from '../../src/database/database.js';
 import { assertDatabaseReady } from '../../src/database/migrations.js';
 import { setUpApi } from '../support/api.js';
-import { lockVisit, waitForBlockedQueries } from '../support/locks.js';
+import { lockRow, waitForBlockedQueries } from '../support/locks.js';
 import { postProcedure } from '../support/requests.js';
 import { createTemporaryDatabase } from '../support/temporary-database.js';
 
@@ -51,7 +51,7 @@ describe('shutdown', () => {
     const app = await createApp(api.config);
     const server = await app.listen(0, '127.0.0.1');
     const client = supertest.agent(server).auth(collector.token, { type: 'bearer' });
-    const lock = await lockVisit(api.db, visit);
+    const lock = await lockRow(api.db, 'visits', visit.id);
     const response = Promise.resolve(postProcedure({ client }, visit));
     await waitForBlockedQueries(api.db, 1);
 

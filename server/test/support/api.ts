@@ -34,6 +34,10 @@ export async function setUpApi(configOverrides: Partial<Config> = {}) {
     return supertest.agent(server).auth(token, { type: 'bearer' });
   }
 
+  function logIn(email: string, password?: string) {
+    return supertest(server).post('/auth/login').send({ email, password });
+  }
+
   /** Inserts a user whose `client` sends their bearer token. */
   async function createSignedInUser(overrides?: Parameters<typeof factories.createUser>[0]) {
     const user = await factories.createUser(overrides);
@@ -67,6 +71,7 @@ export async function setUpApi(configOverrides: Partial<Config> = {}) {
     config,
     anonymousClient: supertest.agent(server),
     createClient,
+    logIn,
     createSignedInUser,
     createAssignment,
     createColleague,

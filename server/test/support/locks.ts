@@ -1,13 +1,13 @@
 import { onTestFinished, vi } from 'vitest';
 import type { Database } from '../../src/database/database.js';
 
-/** Locks a visit's row, so that a test can queue requests behind it in a known order. */
-export async function lockVisit(db: Database, visit: { id: string }) {
+/** Locks a row, so that a test can queue requests behind it in a known order. */
+export async function lockRow(db: Database, tableName: string, id: string, columnName = 'id') {
   const connection = await db.$client.connect();
   onTestFinished(() => connection.release(true));
 
   await connection.query('begin');
-  await connection.query('select 1 from visits where id = $1 for update', [visit.id]);
+  await connection.query(`select 1 from ${tableName} where ${columnName} = $1 for update`, [id]);
 
   return { release: () => connection.query('commit') };
 }

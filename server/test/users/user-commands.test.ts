@@ -3,17 +3,13 @@ import { routes, users } from '../../src/database/schema/index.js';
 import { setUpCli } from '../cli/cli-support.js';
 import { setUpApi } from '../support/api.js';
 import { PASSWORD } from '../support/factories.js';
-import { buildError, postProcedure } from '../support/requests.js';
+import { buildError, postProcedure, sendConcurrently } from '../support/requests.js';
 
 const api = await setUpApi();
 const { db, runCommand } = await setUpCli(api);
 
 const ANA = 'ana@example.com';
 const CREATE_ANA = `users create --email ${ANA} --name "Ana Robles" --role collector`;
-
-function logIn(email: string, password?: string) {
-  return api.anonymousClient.post('/auth/login').send({ email, password });
-}
 
 function findPrintedPassword(stdout: string) {
   return /Password \(shown only once\): (\S+)/.exec(stdout)?.[1];
@@ -23,7 +19,7 @@ describe('users create', () => {
   it('prints a generated password that signs in', async () => {
     const { stdout } = await runCommand(CREATE_ANA);
 
-    const response = await logIn(ANA, findPrintedPassword(stdout));
+    const response = await api.logIn(ANA, findPrintedPassword(stdout));
 
     expect(response.body.user).toMatchObject({ fullName: 'Ana Robles', role: 'collector' });
   });
@@ -31,7 +27,7 @@ describe('users create', () => {
   it('reads a password from standard input, without its line break', async () => {
     await runCommand(`${CREATE_ANA} --password-stdin`, 'una clave larga\r\n');
 
-    expect(await logIn(ANA, 'una clave larga')).toMatchObject({ status: 200 });
+    expect(await api.logIn(ANA, 'una clave larga')).toMatchObject({ status: 200 });
   });
 
   it('does not print a password from standard input', async () => {
@@ -116,7 +112,7 @@ describe('users update', () => {
 
     await runCommand(`users update --email ${collector.email} --supervisor ${newSupervisor.email}`);
 
-    const response = await logIn(collector.email, PASSWORD);
+    const response = await api.logIn(collector.email, PASSWORD);
     expect(response.body.user.supervisorId).toBe(newSupervisor.id);
   });
 
@@ -160,12 +156,23 @@ describe('users disable and enable', () => {
     );
   });
 
+  it('disable is reported to a phone whose token a password reset revoked', async () => {
+    const { collector, visit } = await api.createAssignment();
+    await runCommand(`users reset-password --email ${collector.email}`);
+
+    await runCommand(`users disable --email ${collector.email}`);
+
+    expect(await postProcedure(collector, visit)).toMatchObject(
+      buildError(403, 'account_disabled'),
+    );
+  });
+
   it('enable lets the user sign in again', async () => {
     await api.createUser({ email: ANA, active: false });
 
     await runCommand(`users enable --email ${ANA}`);
 
-    expect(await logIn(ANA, PASSWORD)).toMatchObject({ status: 200 });
+    expect(await api.logIn(ANA, PASSWORD)).toMatchObject({ status: 200 });
   });
 
   it("enable does not revive a lost phone's token", async () => {
@@ -184,8 +191,17 @@ describe('users reset-password', () => {
 
     const { stdout } = await runCommand(`users reset-password --email ${ANA}`);
 
-    expect(await logIn(ANA, PASSWORD)).toMatchObject({ status: 401 });
-    expect(await logIn(ANA, findPrintedPassword(stdout))).toMatchObject({ status: 200 });
+    expect(await api.logIn(ANA, PASSWORD)).toMatchObject({ status: 401 });
+    expect(await api.logIn(ANA, findPrintedPassword(stdout))).toMatchObject({ status: 200 });
+  });
+
+  it('lets a user who was throttled sign in at once', async () => {
+    await api.createUser({ email: ANA });
+    await sendConcurrently(10, () => api.logIn(ANA, 'forgotten password'));
+
+    const { stdout } = await runCommand(`users reset-password --email ${ANA}`);
+
+    expect(await api.logIn(ANA, findPrintedPassword(stdout))).toMatchObject({ status: 200 });
   });
 
   it("refuses the phone's next request", async () => {

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { visits } from '../../src/database/schema/index.js';
 import { setUpApi } from '../support/api.js';
-import { lockVisit, waitForBlockedQueries } from '../support/locks.js';
+import { lockRow, waitForBlockedQueries } from '../support/locks.js';
 import {
   buildError,
   downloadRoute,
@@ -19,7 +19,7 @@ async function raceRequests<Response>(
   first: PromiseLike<Response>,
   second: PromiseLike<Response>,
 ) {
-  const lock = await lockVisit(api.db, visit);
+  const lock = await lockRow(api.db, 'visits', visit.id);
 
   // A supertest request is sent only when something calls its `then`.
   const firstResponse = Promise.resolve(first);

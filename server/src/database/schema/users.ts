@@ -53,7 +53,7 @@ export const sessions = pgTable(
 export const passwordAttempts = pgTable(
   'password_attempts',
   {
-    /** SHA-256 of the email and the IP address. */
+    /** SHA-256 of the IP address, the email and the password hash. */
     keyHash: text().primaryKey(),
     attemptCount: integer().notNull(),
     expiresAt: instant().notNull(),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import { buildClosingTime } from '../../routes/closing-time.js';
+import { LOCK_ROUTES } from '../../routes/lock-routes.js';
 import { DATE } from '../cells/date-cells.js';
 import { createIntegerType } from '../cells/number-cells.js';
 import { EMAIL } from '../cells/text-cells.js';
@@ -159,9 +160,7 @@ export const routesImport: ImportDefinition = {
     CREDIT_NUMBER_COLUMN,
     { field: 'order', header: 'orden', type: createIntegerType(0, MAX_VISIT_ORDER), ...OPTIONAL },
   ],
-  // A download and a reassignment both lock their route before they read its visits, so each
-  // runs wholly before or wholly after this import. Plain reads of routes continue.
-  lockStatement: sql`lock table routes in exclusive mode`,
+  lockStatement: LOCK_ROUTES,
   checks: CHECKS,
   applyRows,
 };
