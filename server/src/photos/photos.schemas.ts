@@ -53,7 +53,6 @@ export const photoQuerySchema = z.object({
   size: z.enum(['original', 'thumbnail']).default('original'),
 });
 
-export type Photo = z.output<typeof photoSchema>;
 export type PhotoReceipt = z.output<typeof photoReceiptSchema>;
 export type PhotoRequest = z.output<typeof photoRequestSchema>;
 export type PhotoQuery = z.output<typeof photoQuerySchema>;

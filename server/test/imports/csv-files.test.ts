@@ -131,6 +131,12 @@ describe('a CSV file is refused', () => {
 });
 
 describe('the error report', () => {
+  it('names a title row whose quotes are malformed', async () => {
+    const { stderr } = await importFile('credits', `"Norte" marzo\n${CLEAN_CSV}`);
+
+    expect(stderr).toContain('Row 1 has an unclosed or misplaced quote');
+  });
+
   it('numbers rows as a spreadsheet does, with title rows and empty rows', async () => {
     const table = formatCsv([{ ...CREDIT_ROW, dias_atraso: 'muchos' }]).replace('\n', '\n\n');
 

@@ -53,6 +53,8 @@ function parseHeaderCandidates(text: string, delimiter: string): HeaderCandidate
     to: HEADER_SEARCH_ROW_COUNT,
     // Quotes are malformed under every delimiter but the file's own.
     skip_records_with_error: true,
+    // With it, a title such as `"Norte" marzo` would hide the header that follows.
+    rtrim: false,
     on_record: (cells, { records, lines }) => {
       candidates.push({ rowNumber: records, cells, delimiter, lineNumber });
       lineNumber = lines + 1;
@@ -84,9 +86,9 @@ async function* readRows(filePath: string, encoding: string, header: HeaderCandi
       rowNumber += 1;
     }
   } catch (error) {
-    // csv-parse names the line where it stopped, which can be far below the opening quote.
+    // The line where csv-parse stopped can be far below the opening quote, or in a title row.
     if (error instanceof CsvError) {
-      const rowNumber = header.rowNumber + parser.info.records;
+      const rowNumber = Math.min(header.rowNumber + parser.info.records, parser.info.lines);
 
       throw new Error(`Row ${rowNumber} has an unclosed or misplaced quote`, { cause: error });
     }
