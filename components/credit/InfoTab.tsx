@@ -9,6 +9,7 @@ import type { CreditDetail } from '@/lib/db/credits';
 import { formatMoney } from '@/lib/domain/money';
 
 import { AddressCard } from './AddressCard';
+import { AgreementBanner } from './AgreementBanner';
 import { PromiseBanner } from './PromiseFollowUp';
 
 interface InfoTabProps {
@@ -25,6 +26,7 @@ export function InfoTab({ detail, distanceChip }: InfoTabProps) {
     <ScreenContent focusable>
       <AddressCard detail={detail} distanceChip={distanceChip} />
       {followUp && <PromiseBanner followUp={followUp} />}
+      <AgreementBanner procedures={detail.procedures} />
       <RowGroup>
         <DetailRow label={t('credit.info.creditNumber')} value={credit.id} />
         <DetailRow label={t('credit.info.product')} value={credit.productName} />

@@ -80,7 +80,7 @@ export function FixMap({ fix, registeredPoint, registeredPin, capturedPoint }: F
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 216,
+    minHeight: 176,
     overflow: 'hidden',
     backgroundColor: colors.track,
     borderColor: colors.border,

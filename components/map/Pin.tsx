@@ -30,7 +30,7 @@ export function VisitPin({ status, number, isLarge = false }: VisitPinProps) {
     <View style={styles.shadowArea}>
       <View style={[styles.pin, isLarge && styles.large, { backgroundColor: PIN_COLORS[status] }]}>
         {icon ? (
-          <Icon name={icon} size={isLarge ? 20 : 17} color={colors.onPrimary} />
+          <Icon name={icon} size={isLarge ? 20 : 16} color={colors.onPrimary} />
         ) : (
           <AppText
             variant="caption"
@@ -72,19 +72,19 @@ export function RaisedGuaranteePin({ kind }: { kind: GuaranteeKind }) {
 
 const styles = StyleSheet.create({
   // Android clips a marker to its view, so the shadow needs padding.
-  shadowArea: { padding: spacing.sm },
+  shadowArea: { padding: 10 },
   pin: {
-    minWidth: 32,
-    height: 32,
+    minWidth: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 3,
     borderColor: colors.card,
     borderWidth: 2,
     borderRadius: radius.sheet,
     boxShadow: shadows.pin,
   },
-  large: { minWidth: 42, height: 42 },
+  large: { minWidth: 38, height: 38 },
   square: { borderRadius: radius.tile },
   number: { fontFamily: fonts.bold },
   // A marker is centred on its point, so the stem ends at half of this height.

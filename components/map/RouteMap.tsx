@@ -17,6 +17,9 @@ import { NextVisitCard } from './NextVisitCard';
 import { limitInsets } from './map-insets';
 import { useRouteMarkers } from './route-markers';
 
+// A fit keeps its own padding around the pins, which the buttons can share.
+const BUTTON_OVERLAP = 32;
+
 interface RouteMapProps {
   view: RouteView;
   userFix?: LocationFix | null;
@@ -65,7 +68,10 @@ export function RouteMap({ view, userFix, position = null, topInset = 0, banner 
         markers={markers}
         initialPoints={routePoints}
         userFix={userFix}
-        insets={limitInsets({ top: topHeight, bottom: bottomHeight }, mapHeight)}
+        insets={limitInsets(
+          { top: topHeight, bottom: Math.max(0, bottomHeight - BUTTON_OVERLAP) },
+          mapHeight,
+        )}
       />
       <View
         style={[styles.overlay, styles.top, { paddingTop }]}

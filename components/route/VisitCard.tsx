@@ -16,7 +16,7 @@ import type { GeoPoint } from '@/lib/domain/distance';
 import { formatMoney } from '@/lib/domain/money';
 import { getPromiseFollowUp } from '@/lib/domain/promise-follow-up';
 
-import { DaysPastDueChip, VisitStatusChip } from './VisitChips';
+import { DaysPastDueChip, OutcomeChip, VisitStatusChip } from './VisitChips';
 import { VisitHeading } from './VisitHeading';
 import { formatVisitAddress } from './visit-address';
 
@@ -41,12 +41,13 @@ export const VisitCard = memo(function VisitCard({
 }: VisitCardProps) {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
-  const { borrower, credit, latestPromise } = visit;
+  const { borrower, credit, outcome, latestPromise } = visit;
 
   const statusChip = <VisitStatusChip status={visit.status} isCompact={!isNarrowWindow} />;
   const detailChips = (
     <ChipRow>
       <DaysPastDueChip dayCount={credit.daysPastDue} />
+      {outcome !== null && outcome !== 'promise' && <OutcomeChip outcome={outcome} />}
       {latestPromise && <PromiseChip followUp={getPromiseFollowUp(latestPromise, visit, today)} />}
       {visit.hasDraft && <Chip tone="info" icon="create" label={t('route.card.draft')} />}
       {visit.notice === 'received' && <Chip tone="info" label={t('route.card.received')} />}

@@ -1,7 +1,8 @@
+import { OUTCOME_STYLES } from '@/components/outcome-styles';
 import { Chip } from '@/components/ui/Chip';
 import { VISIT_STATUS_STYLES } from '@/components/visit-styles';
 import { useTranslation } from '@/hooks/translation';
-import type { VisitStatus } from '@/lib/api/generated';
+import type { ProcedureOutcome, VisitStatus } from '@/lib/api/generated';
 
 const SEVERE_DAYS_PAST_DUE = 90;
 
@@ -20,6 +21,12 @@ export function VisitStatusChip({ status, isCompact }: VisitStatusChipProps) {
       isCompact={isCompact}
     />
   );
+}
+
+export function OutcomeChip({ outcome }: { outcome: ProcedureOutcome }) {
+  const { t } = useTranslation();
+
+  return <Chip icon={OUTCOME_STYLES[outcome].icon} label={t(`terms.outcome.${outcome}`)} />;
 }
 
 export function DaysPastDueChip({ dayCount }: { dayCount: number }) {

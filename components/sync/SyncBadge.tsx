@@ -8,11 +8,13 @@ import { colors, tones } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/spacing';
 import { useUnsyncedWorkQuery } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 
-/** Shows the number of unsynced items and opens the Sync Queue. */
+/** Shows the number of unsynced items and opens the Sync Queue. A narrow window omits the words. */
 export function SyncBadge() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isNarrowWindow = useIsNarrowWindow();
   const work = useUnsyncedWorkQuery().data;
 
   if (!work) {
@@ -33,9 +35,11 @@ export function SyncBadge() {
       style={[styles.badge, !isUpToDate && styles.pending]}
     >
       <Icon name={isUpToDate ? 'cloud-done-outline' : 'cloud-upload-outline'} color={color} />
-      <AppText variant="control" color={color}>
-        {label}
-      </AppText>
+      {!(isNarrowWindow && isUpToDate) && (
+        <AppText variant="control" color={color}>
+          {isNarrowWindow ? work.itemCount : label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -6,18 +6,25 @@ import { MIN_TOUCH_TARGET, radius } from '@/constants/spacing';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const ICON_COLORS = {
+  outlined: colors.text,
+  plain: colors.text,
+  filled: colors.onPrimary,
+  onPrimary: colors.onPrimary,
+};
+
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'outlined' | 'filled' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
   style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({ icon, label, onPress, variant = 'outlined', style }: IconButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant], style]}>
-      <Icon name={icon} size={22} color={variant === 'filled' ? colors.onPrimary : colors.text} />
+      <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
     </Touchable>
   );
 }
@@ -32,5 +39,6 @@ const styles = StyleSheet.create({
   },
   outlined: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
   filled: { backgroundColor: colors.primary },
+  onPrimary: { backgroundColor: colors.onPrimaryControl },
   plain: { backgroundColor: colors.transparent },
 });

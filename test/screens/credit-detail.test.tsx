@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { COLLECTOR } from '../accounts';
-import { buildRouteBundle, type BundleOverrides, type VisitOverrides } from '../factories';
+import {
+  buildOffer,
+  buildRouteBundle,
+  type BundleOverrides,
+  type VisitOverrides,
+} from '../factories';
 import { recordDraft, VISIT_ID } from '../field-work';
 import { mountApp, renderApp } from '../render-app';
 import { createTestApp, getSession } from '../test-app';
@@ -32,6 +37,14 @@ describe('the Info tab', () => {
     await renderTab('Datos', visit);
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  it('opens an earlier agreement', async () => {
+    await renderTab('Datos', { procedures: [{ offer: buildOffer({ response: 'accepted' }) }] });
+
+    await pressButton('Abrir');
+
+    expect(await screen.findByRole('button', { name: 'Compartir PDF' })).toBeOnTheScreen();
   });
 });
 

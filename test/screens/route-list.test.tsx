@@ -47,6 +47,16 @@ describe('a visit card', () => {
     expect(await screen.findByText('Zempoala 214, Narvarte')).toBeOnTheScreen();
   });
 
+  it('shows the outcome of a finished visit', async () => {
+    const app = await createTestApp({ bundles: buildBundles() });
+    await recordProcedure(getSession(app), { outcome: 'absent' });
+    await mountApp(app);
+
+    await selectTab(/Visitadas/);
+
+    expect(screen.getByRole('button', { name: /Lucía Herrera/ })).toHaveTextContent(/Ausente/);
+  });
+
   it('marks a draft', async () => {
     const app = await createTestApp({ bundles: buildBundles() });
     await recordDraft(getSession(app));

@@ -3,6 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { spacing } from '@/constants/spacing';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '@/dev/demo/accounts';
 import type { FakeDevice } from '@/dev/fakes/device';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -19,6 +20,10 @@ export function ControlPanel({ device }: { device: FakeDevice }) {
         subtitle="A simulated phone. Reload the page to restart the app."
         isPadded={false}
       />
+      <AppText variant="caption" selectable>
+        Sign in as {DEMO_ACCOUNTS.mariana.email} (collector) or {DEMO_ACCOUNTS.carmen.email}{' '}
+        (supervisor), with the password {DEMO_PASSWORD}.
+      </AppText>
       <Card style={styles.card}>
         <AppText variant="label">Phone</AppText>
         {PHONE_CONTROLS.map((control) => (
@@ -39,5 +44,5 @@ export function ControlPanel({ device }: { device: FakeDevice }) {
 const styles = StyleSheet.create({
   panel: { maxWidth: 440, maxHeight: '100%' },
   content: { gap: spacing.md },
-  card: { gap: spacing.sm },
+  card: { gap: spacing.xs },
 });

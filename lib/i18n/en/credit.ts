@@ -37,10 +37,11 @@ export const credit: typeof es.credit = {
     phone: 'Phone',
     noPhone: 'No phone',
   },
+  agreement: { message: 'Accepted an agreement on %{date}.', open: 'Open' },
   account: {
     balanceAsOf: 'Balance as of %{date}',
     pastDue: 'Past due',
-    daysPastDue: 'Overdue',
+    daysPastDue: 'Overdue by',
     dayCount: { one: '1 day', other: '%{count} days' },
     paidOn: 'Paid %{date}',
     lastPayment: 'Last payment',

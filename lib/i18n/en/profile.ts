@@ -51,6 +51,6 @@ export const profile: typeof es.profile = {
     complaints: 'Complaints and questions',
     contactHours: 'Visiting hours',
     hoursRange: '%{start} to %{end}',
-    paymentNotice: 'Payments go directly to the creditor, never to the person who visits you.',
+    paymentNotice: 'Payments go directly to the creditor, never to the collector.',
   },
 };

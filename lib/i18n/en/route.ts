@@ -11,7 +11,7 @@ export const route: typeof es.route = {
   },
   notAssigned: {
     title: 'No route assigned for today',
-    message: 'If you expected one, tell your supervisor and download it again.',
+    message: 'If you expected one, tell your supervisor and try again.',
   },
   syncFirst: {
     title: 'Sync first',

@@ -35,6 +35,7 @@ export const credit = {
     phone: 'Teléfono',
     noPhone: 'Sin teléfono',
   },
+  agreement: { message: 'Aceptó un convenio el %{date}.', open: 'Abrir' },
   account: {
     balanceAsOf: 'Saldo total al %{date}',
     pastDue: 'Saldo vencido',
