@@ -23,5 +23,6 @@ if (window.innerWidth >= MIN_SIMULATOR_WIDTH) {
   registerSimulator(device);
 } else {
   installOfflineFetch(device);
-  registerApp(createBrowserServices(device));
+  window.deviceServices = createBrowserServices(device);
+  registerApp(window.deviceServices);
 }
