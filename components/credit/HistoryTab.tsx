@@ -1,7 +1,5 @@
-import { FlatList } from 'react-native';
-
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { screenContentStyle } from '@/components/ui/Screen';
 import { usePromiseFollowUp } from '@/hooks/promise-follow-up';
 import { useTranslation } from '@/hooks/translation';
 import type { CreditDetail } from '@/lib/db/credits';
@@ -18,7 +16,7 @@ export function HistoryTab({ detail, onOpenProcedure }: HistoryTabProps) {
   const followUp = usePromiseFollowUp(detail);
 
   return (
-    <FlatList
+    <CardList
       focusable
       data={detail.procedures}
       renderItem={({ item }) => (
@@ -36,7 +34,6 @@ export function HistoryTab({ detail, onOpenProcedure }: HistoryTabProps) {
           message={t('credit.history.empty.message')}
         />
       }
-      contentContainerStyle={screenContentStyle}
     />
   );
 }

@@ -1,8 +1,7 @@
-import { useIsNarrowWindow } from '@/hooks/window';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { screenContentStyle } from '@/components/ui/Screen';
+import { CardList } from '@/components/ui/CardList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/spacing';
@@ -10,6 +9,7 @@ import { useToday } from '@/hooks/clock';
 import { useOpenVisit } from '@/hooks/open-visit';
 import { useTranslation } from '@/hooks/translation';
 import { useSortedVisits } from '@/hooks/visit-sort';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { RouteView, VisitSummary } from '@/lib/db/route-view';
 import type { GeoPoint } from '@/lib/domain/distance';
 import { matchesSearch } from '@/lib/domain/visit-search';
@@ -18,8 +18,8 @@ import { VisitCard } from './VisitCard';
 import { EmptyFilterState, NoResultsState } from './VisitListEmptyState';
 import { matchesFilter, VISIT_FILTERS, type VisitFilter } from './visit-filters';
 
-// Screen heights of cards that stay mounted. The default of 21 is too much for a cheap phone.
-const WINDOW_SIZE = 7;
+// The cards that fit below the header on a tall phone.
+const INITIAL_CARD_COUNT = 5;
 
 interface VisitListProps {
   view: RouteView;
@@ -55,8 +55,8 @@ export function VisitList({
 
   const isSearching = searchText.trim() !== '';
   const matches = useMemo(
-    () => sortedVisits.filter(({ visit }) => matchesSearch(visit, searchText)),
-    [sortedVisits, searchText],
+    () => sortedVisits.filter(({ visit }) => !isSearching || matchesSearch(visit, searchText)),
+    [sortedVisits, isSearching, searchText],
   );
   const listMatches = (value: VisitFilter) =>
     matches.filter(({ visit }) => matchesFilter(visit.status, value));
@@ -96,7 +96,7 @@ export function VisitList({
   );
 
   return (
-    <FlatList
+    <CardList
       testID="visit-list"
       data={listMatches(filter)}
       keyExtractor={({ visit }) => visit.id}
@@ -114,12 +114,11 @@ export function VisitList({
       ListEmptyComponent={emptyState}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      windowSize={WINDOW_SIZE}
+      initialNumToRender={INITIAL_CARD_COUNT}
       // On Android, clipping detaches the header and the search field loses its focus.
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenContentStyle}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { screenContentStyle } from '@/components/ui/Screen';
 import { spacing } from '@/constants/spacing';
 import type { Refresh } from '@/hooks/refresh';
 import { useDownloadReviewPageMutation } from '@/hooks/reviews';
@@ -56,7 +56,7 @@ export function FlaggedProcedureList({ status, list, refresh }: FlaggedProcedure
   );
 
   return (
-    <FlatList
+    <CardList
       testID="review-list"
       data={items}
       keyExtractor={({ procedure }) => procedure.id}
@@ -67,7 +67,6 @@ export function FlaggedProcedureList({ status, list, refresh }: FlaggedProcedure
       onEndReached={nextPage.isError ? undefined : loadNextPage}
       refreshing={refresh.isRefreshing}
       onRefresh={refresh.refreshNow}
-      contentContainerStyle={screenContentStyle}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { screenContentStyle } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/spacing';
 import { useSession } from '@/context/session';
@@ -46,7 +46,7 @@ export function TeamBoard({ summary, refresh }: TeamBoardProps) {
   );
 
   return (
-    <FlatList
+    <CardList
       testID="team-board"
       data={collectors}
       renderItem={({ item }) => <CollectorCard collector={item} date={date} />}
@@ -61,7 +61,6 @@ export function TeamBoard({ summary, refresh }: TeamBoardProps) {
       }
       refreshing={refresh.isRefreshing}
       onRefresh={refreshBoard}
-      contentContainerStyle={screenContentStyle}
     />
   );
 }

@@ -4,6 +4,7 @@ import { CardCell } from '@/components/ui/CardCell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { screenContentStyle } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { spacing } from '@/constants/spacing';
 import { useRetryMutation, useSyncStatus } from '@/hooks/sync';
 import { useTranslation } from '@/hooks/translation';
@@ -45,6 +46,7 @@ export function QueueList({ entries }: { entries: QueueEntry[] }) {
       focusable
       sections={createSections(entries, isOnline)}
       keyExtractor={(entry) => entry.id}
+      windowSize={LIST_WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[screenContentStyle, styles.content]}
       refreshControl={
