@@ -7,14 +7,15 @@ import { dismissRouteNotice } from '@/lib/db/routes';
 
 import { useSaveMutation } from './save-mutation';
 
-/** `collectorId` defaults to the signed-in user. */
-export function useRouteQuery(date: string, collectorId?: string) {
+/** The signed-in collector's route. Without `isSubscribed`, a change does not render the caller. */
+export function useRouteQuery(date: string, { isSubscribed = true } = {}) {
   const { user, database } = useSession();
-  const routeKey = { collectorId: collectorId ?? user.id, date };
+  const routeKey = { collectorId: user.id, date };
 
   return useQuery({
     queryKey: createQueryKey('routes', routeKey.collectorId, date),
     queryFn: () => getRouteView(database, routeKey),
+    subscribed: isSubscribed,
   });
 }
 

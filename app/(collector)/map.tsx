@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import { CollectorMap } from '@/components/map/CollectorMap';
 import { DayHeader } from '@/components/route/DayHeader';
 import { NoRouteState } from '@/components/route/NoRouteState';
@@ -10,7 +12,9 @@ import { useTranslation } from '@/hooks/translation';
 export default function MapScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const routeQuery = useRouteQuery(today);
+  const isFocused = useIsFocused();
+  // Behind another screen, each save would render every pin again.
+  const routeQuery = useRouteQuery(today, { isSubscribed: isFocused });
 
   if (routeQuery.data) {
     return <CollectorMap view={routeQuery.data} />;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { FailedItemsBanner } from '@/components/sync/FailedItemsBanner';
@@ -9,6 +9,7 @@ import { useLiveLocation } from '@/hooks/live-location';
 import { useRouteRefresh } from '@/hooks/route-refresh';
 import { useTranslation } from '@/hooks/translation';
 import type { RouteView } from '@/lib/db/route-view';
+import type { GeoPoint } from '@/lib/domain/distance';
 
 import { AssignmentNotice } from './AssignmentNotice';
 import { EarlierDraftBanners } from './EarlierDraftBanners';
@@ -18,14 +19,22 @@ import { SortSheet } from './SortSheet';
 import { SyncFirstSheet } from './SyncFirstSheet';
 import { VisitList } from './VisitList';
 
-export function DownloadedRoute({ view }: { view: RouteView }) {
+interface RouteContentProps {
+  view: RouteView;
+  position: GeoPoint | null;
+  onOpenSortSheet: () => void;
+}
+
+/** Memoized, because its parent renders on each fix and on each change of focus. */
+const RouteContent = memo(function RouteContent({
+  view,
+  position,
+  onOpenSortSheet,
+}: RouteContentProps) {
   const { t } = useTranslation();
   const { date, visitSort } = view.route;
   const isClosed = useIsRouteClosed(view.route);
-  const location = useLiveLocation({ shouldPrompt: false });
-  const position = useLastPosition(location);
   const { refreshRoute, isRefreshing, isBlocked, cancelRefresh } = useRouteRefresh(date);
-  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
 
   const header = (
     <>
@@ -42,7 +51,7 @@ export function DownloadedRoute({ view }: { view: RouteView }) {
       icon="swap-vertical"
       variant={visitSort.kind === 'assigned' ? 'outlined' : 'filled'}
       label={t('route.sort.title')}
-      onPress={() => setIsSortSheetOpen(true)}
+      onPress={onOpenSortSheet}
     />
   );
 
@@ -58,15 +67,28 @@ export function DownloadedRoute({ view }: { view: RouteView }) {
         isRefreshing={false}
         onRefresh={refreshRoute}
       />
-      {isSortSheetOpen && (
-        <SortSheet view={view} location={location} onClose={() => setIsSortSheetOpen(false)} />
-      )}
       {isBlocked && (
         <SyncFirstSheet
           isDownloading={isRefreshing}
           onDownload={refreshRoute}
           onClose={cancelRefresh}
         />
+      )}
+    </>
+  );
+});
+
+export function DownloadedRoute({ view }: { view: RouteView }) {
+  const location = useLiveLocation({ shouldPrompt: false });
+  const position = useLastPosition(location);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const openSortSheet = useCallback(() => setIsSortSheetOpen(true), []);
+
+  return (
+    <>
+      <RouteContent view={view} position={position} onOpenSortSheet={openSortSheet} />
+      {isSortSheetOpen && (
+        <SortSheet view={view} location={location} onClose={() => setIsSortSheetOpen(false)} />
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -7,11 +9,19 @@ import { useTranslation } from '@/hooks/translation';
 
 import { QueueList } from './QueueList';
 
+function QueueContent() {
+  const queueQuery = useQueueQuery();
+
+  return (
+    <QueryContent query={queueQuery}>{(entries) => <QueueList entries={entries} />}</QueryContent>
+  );
+}
+
 export function SyncQueueScreen() {
   const { t, formatDateTime } = useTranslation();
   const { user } = useSession();
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
-  const queueQuery = useQueueQuery();
+  const isFocused = useIsFocused();
 
   const overline =
     lastSyncAt === null
@@ -21,7 +31,8 @@ export function SyncQueueScreen() {
   return (
     <Screen>
       <TabHeader title={t('sync.title')} overline={overline} />
-      <QueryContent query={queueQuery}>{(entries) => <QueueList entries={entries} />}</QueryContent>
+      {/* Behind another screen, the list would be read and rendered twice for each upload. */}
+      {isFocused && <QueueContent />}
     </Screen>
   );
 }

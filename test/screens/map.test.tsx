@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { COLLECTOR } from '../accounts';
 import { buildRouteBundle, type BundleOverrides } from '../factories';
+import { recordProcedure, VISIT_ID } from '../field-work';
 import { mountApp, renderApp } from '../render-app';
-import { createTestApp } from '../test-app';
+import { createTestApp, getSession } from '../test-app';
 import { pressButton } from '../user-actions';
 
 const FIRST_PIN = 'Visita 1: Acreditado 1, Pendiente';
@@ -34,6 +35,18 @@ describe('the pins', () => {
     await pressButton(pinName);
 
     expect(await screen.findByText(/^Crédito 0048213/)).toBeOnTheScreen();
+  });
+
+  it('show a procedure that was saved while another screen was open', async () => {
+    const app = await renderMap({ visits: [{ id: VISIT_ID }] });
+    await pressButton(FIRST_PIN);
+    await act(() => recordProcedure(getSession(app)));
+
+    await pressButton('Volver');
+
+    expect(
+      await screen.findByRole('button', { name: 'Visita 1: Acreditado 1, Visitada' }),
+    ).toBeOnTheScreen();
   });
 
   it('leave out a guarantee without coordinates', async () => {

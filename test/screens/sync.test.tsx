@@ -7,7 +7,7 @@ import { buildRouteBundle } from '../factories';
 import { recordLocation, recordProcedure, VISIT_ID } from '../field-work';
 import { mountApp } from '../render-app';
 import { createTestApp, getSession } from '../test-app';
-import { advanceTime, pressButton, updateDevice } from '../user-actions';
+import { advanceTime, pressButton, selectTab, updateDevice } from '../user-actions';
 
 const ITEM_NAME = 'Gestión: ausente, Lucía Herrera';
 
@@ -163,6 +163,17 @@ it('clears the synced items at local midnight', async () => {
   await advanceTime(60_000);
 
   expect(await screen.findByText('Aún no hay envíos hoy')).toBeOnTheScreen();
+});
+
+it('shows an item that was saved while another tab was open', async () => {
+  const app = await renderAfterSave({ isOnline: false });
+  await screen.findByText('1 pendiente · sin conexión');
+  await selectTab('Ruta');
+  await act(() => recordLocation(getSession(app)));
+
+  await selectTab('Envíos');
+
+  expect(await screen.findByText('2 pendientes · sin conexión')).toBeOnTheScreen();
 });
 
 describe('on the Route screen', () => {

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Polyline } from 'react-native-maps';
 
@@ -64,6 +64,28 @@ export function NativeMapView({
     }
   }, [fitRequest, isMapReady, hasSize]);
 
+  // Each fix renders this component, and must not render the markers.
+  const markerElements = useMemo(
+    () =>
+      markers.map((marker) => (
+        <StaticMarker
+          key={`${marker.id}:${marker.appearanceKey}`}
+          coordinate={convertToLatLng(marker.point)}
+          zIndex={marker.zIndex}
+          onPress={marker.onPress}
+        >
+          <View
+            accessible
+            role={marker.onPress ? 'button' : 'img'}
+            aria-label={marker.accessibilityLabel}
+          >
+            {marker.content}
+          </View>
+        </StaticMarker>
+      )),
+    [markers],
+  );
+
   return (
     <View style={[styles.map, !isInteractive && styles.inert]}>
       <MapView
@@ -99,22 +121,7 @@ export function NativeMapView({
             </StaticMarker>
           </>
         )}
-        {markers.map((marker) => (
-          <StaticMarker
-            key={`${marker.id}:${marker.appearanceKey}`}
-            coordinate={convertToLatLng(marker.point)}
-            zIndex={marker.zIndex}
-            onPress={marker.onPress}
-          >
-            <View
-              accessible
-              role={marker.onPress ? 'button' : 'img'}
-              aria-label={marker.accessibilityLabel}
-            >
-              {marker.content}
-            </View>
-          </StaticMarker>
-        ))}
+        {markerElements}
       </MapView>
     </View>
   );
