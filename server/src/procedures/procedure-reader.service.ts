@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { desc, eq, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { desc, eq } from 'drizzle-orm';
+import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { type Database, getOnlyRow } from '../database/database.js';
 import { DATABASE } from '../database/database.module.js';
 import { offers, photos, procedures, users } from '../database/schema/index.js';
@@ -45,80 +45,67 @@ const photoColumns = {
 /** Reads procedures, newest first, with their offers and photos. Callers check access. */
 @Injectable()
 export class ProcedureReaderService {
-  private readonly proceduresByIdQuery;
-  private readonly proceduresByCreditQuery;
-  private readonly offersQuery;
-  private readonly photosQuery;
+  private readonly queriesById;
+  private readonly queriesByCredit;
 
   constructor(@Inject(DATABASE) db: Database) {
-    this.proceduresByIdQuery = selectProcedures(
-      db,
-      inArrayPlaceholder(procedures.id, 'ids'),
-    ).prepare('find_procedures_by_id');
-
-    this.proceduresByCreditQuery = selectProcedures(
-      db,
-      inArrayPlaceholder(procedures.creditId, 'creditIds'),
-    ).prepare('find_procedures_by_credit');
-
-    this.offersQuery = db
-      .select()
-      .from(offers)
-      .where(inArrayPlaceholder(offers.procedureId, 'procedureIds'))
-      .prepare('find_offers');
-
-    this.photosQuery = db
-      .select(photoColumns)
-      .from(photos)
-      .where(inArrayPlaceholder(photos.procedureId, 'procedureIds'))
-      .orderBy(photos.takenAt, photos.id)
-      .prepare('find_photos');
+    this.queriesById = prepareQueries(db, procedures.id);
+    this.queriesByCredit = prepareQueries(db, procedures.creditId);
   }
 
   async getProcedure(id: string): Promise<Procedure> {
     return getOnlyRow(await this.findProcedures([id]));
   }
 
-  async findProcedures(ids: string[]): Promise<Procedure[]> {
-    return this.attachOffersAndPhotos(await this.proceduresByIdQuery.execute({ ids }));
+  findProcedures(ids: string[]): Promise<Procedure[]> {
+    return readProcedures(this.queriesById, ids);
   }
 
-  async findCreditHistory(creditIds: string[]): Promise<Procedure[]> {
-    return this.attachOffersAndPhotos(await this.proceduresByCreditQuery.execute({ creditIds }));
-  }
-
-  private async attachOffersAndPhotos(
-    rows: Omit<Procedure, 'offer' | 'photos'>[],
-  ): Promise<Procedure[]> {
-    const procedureIds = rows.map((row) => row.id);
-    const [offerRows, photoRows] = await Promise.all([
-      this.offersQuery.execute({ procedureIds }),
-      this.photosQuery.execute({ procedureIds }),
-    ]);
-
-    const offersByProcedureId = new Map(offerRows.map((offer) => [offer.procedureId, offer]));
-    const proceduresById = new Map<string, Procedure>(
-      rows.map((row) => [
-        row.id,
-        { ...row, offer: offersByProcedureId.get(row.id) ?? null, photos: [] },
-      ]),
-    );
-    for (const photo of photoRows) {
-      proceduresById
-        .get(photo.procedureId)
-        ?.photos.push({ ...photo, remoteUrl: buildPhotoUrl(photo.id) });
-    }
-
-    return [...proceduresById.values()];
+  findCreditHistory(creditIds: string[]): Promise<Procedure[]> {
+    return readProcedures(this.queriesByCredit, creditIds);
   }
 }
 
-function selectProcedures(db: Database, condition: SQL) {
-  return db
-    .select(procedureColumns)
-    .from(procedures)
-    .innerJoin(users, eq(users.id, procedures.collectorId))
-    .leftJoin(reviewers, eq(reviewers.id, procedures.reviewedById))
-    .where(condition)
-    .orderBy(desc(procedures.createdAt), desc(procedures.id));
+async function readProcedures(
+  queries: ReturnType<typeof prepareQueries>,
+  keys: string[],
+): Promise<Procedure[]> {
+  const [rows, photoRows] = await Promise.all([
+    queries.procedures.execute({ keys }),
+    queries.photos.execute({ keys }),
+  ]);
+
+  const proceduresById = new Map<string, Procedure>(
+    rows.map((row) => [row.id, { ...row, photos: [] }]),
+  );
+  for (const photo of photoRows) {
+    const procedure = proceduresById.get(photo.procedureId);
+    procedure?.photos.push({ ...photo, remoteUrl: buildPhotoUrl(photo.id) });
+  }
+
+  return [...proceduresById.values()];
+}
+
+function prepareQueries(db: Database, keyColumn: AnyPgColumn) {
+  const isRequested = inArrayPlaceholder(keyColumn, 'keys');
+
+  return {
+    procedures: db
+      .select({ ...procedureColumns, offer: offers })
+      .from(procedures)
+      .innerJoin(users, eq(users.id, procedures.collectorId))
+      .leftJoin(reviewers, eq(reviewers.id, procedures.reviewedById))
+      .leftJoin(offers, eq(offers.procedureId, procedures.id))
+      .where(isRequested)
+      .orderBy(desc(procedures.createdAt), desc(procedures.id))
+      .prepare(`find_procedures_by_${keyColumn.name}`),
+
+    photos: db
+      .select(photoColumns)
+      .from(photos)
+      .innerJoin(procedures, eq(procedures.id, photos.procedureId))
+      .where(isRequested)
+      .orderBy(photos.takenAt, photos.id)
+      .prepare(`find_photos_by_${keyColumn.name}`),
+  };
 }

@@ -125,7 +125,7 @@ describe('GET /routes', () => {
 
     const queryCountForTwenty = await countQueries(() => downloadRoute(collector));
 
-    expect([queryCountForOne, queryCountForTwenty]).toEqual([12, 12]);
+    expect([queryCountForOne, queryCountForTwenty]).toEqual([11, 11]);
   });
 
   it('reports a date with no route', async () => {
