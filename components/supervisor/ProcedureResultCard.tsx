@@ -30,16 +30,13 @@ export function ProcedureResultCard({ detail }: { detail: ProcedureDetail }) {
         onPress={isVisitStored ? () => openVisit(visitId) : undefined}
       />
       {contactPerson !== null && (
-        <DetailRow label={t('supervisor.procedure.contactPerson')} value={contactPerson} />
+        <DetailRow label={t('procedure.contactPerson')} value={contactPerson} />
       )}
       {promiseCents !== null && (
-        <DetailRow
-          label={t('supervisor.procedure.promiseAmount')}
-          value={formatMoney(promiseCents)}
-        />
+        <DetailRow label={t('procedure.promiseAmount')} value={formatMoney(promiseCents)} />
       )}
       {promiseDate !== null && (
-        <DetailRow label={t('supervisor.procedure.promiseDate')} value={formatDate(promiseDate)} />
+        <DetailRow label={t('procedure.promiseDate')} value={formatDate(promiseDate)} />
       )}
       {notes !== '' && <AppText style={styles.row}>{notes}</AppText>}
       {offer && (

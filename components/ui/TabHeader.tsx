@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, spacing } from '@/constants/spacing';
+import { useIsNarrowWindow } from '@/hooks/window';
 
 import { AppText } from './AppText';
 
@@ -13,11 +14,13 @@ interface TabHeaderProps {
 
 /** The large header of a tab's root screen. */
 export function TabHeader({ title, overline, trailing }: TabHeaderProps) {
+  const isNarrowWindow = useIsNarrowWindow();
+
   return (
     <View style={styles.header}>
       <View style={styles.text}>
         <AppText variant="caption">{overline}</AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrowWindow ? 'heading' : 'title'}>
           {title}
         </AppText>
       </View>

@@ -93,7 +93,7 @@ describe('change password', () => {
   async function submitChange(currentPassword: string, newPassword: string) {
     await fillField('Contraseña actual', currentPassword);
     await fillField('Contraseña nueva', newPassword);
-    await fillField('Repite la nueva', newPassword);
+    await fillField('Confirmar contraseña', newPassword);
     await pressButton('Guardar contraseña');
   }
 

@@ -16,7 +16,7 @@ export const profile: typeof es.profile = {
     subtitle: 'Needs a connection',
     currentPassword: 'Current password',
     newPassword: 'New password',
-    confirmation: 'Repeat password',
+    confirmation: 'Confirm password',
     hint: 'Use at least %{min} characters. You will be signed out on any other phone.',
     submit: 'Save password',
     saved: 'Password updated',

@@ -94,9 +94,6 @@ export const supervisor: typeof es.supervisor = {
   procedure: {
     title: 'Procedure',
     credit: 'Credit %{creditId}',
-    contactPerson: 'Contact person',
-    promiseAmount: 'Promised amount',
-    promiseDate: 'Payment date',
     accuracy: 'GPS accuracy',
     distance: 'Distance to the address',
     recordedAt: 'Recorded',

@@ -14,7 +14,7 @@ export const profile = {
     subtitle: 'Necesitas conexión',
     currentPassword: 'Contraseña actual',
     newPassword: 'Contraseña nueva',
-    confirmation: 'Repite la nueva',
+    confirmation: 'Confirmar contraseña',
     hint: 'Usa al menos %{min} caracteres. Tu sesión se cerrará en cualquier otro teléfono.',
     submit: 'Guardar contraseña',
     saved: 'Contraseña actualizada',

@@ -92,9 +92,6 @@ export const supervisor = {
   procedure: {
     title: 'Gestión',
     credit: 'Crédito %{creditId}',
-    contactPerson: 'Atendió',
-    promiseAmount: 'Monto prometido',
-    promiseDate: 'Fecha de pago',
     accuracy: 'Precisión del GPS',
     distance: 'Distancia al domicilio',
     recordedAt: 'Registrada',
