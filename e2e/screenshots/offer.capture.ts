@@ -45,9 +45,12 @@ test('agreement', async ({ driver, page, scenario }) => {
   await driver.pressButton('common.cancel');
   await driver.pressButton('agreement.save');
   await driver.captureToast('agreement-saved', 'offer.saved');
-  await driver.captureScrollEnd('agreement-saved-end');
+  await driver.captureScreen('agreement-document', 'agreement.share');
+  await driver.captureScrollEnd('agreement-document-end');
 
   await driver.pressButton('common.back');
+  await driver.captureScreen('credit-info-agreement', 'credit.agreement.open');
+
   await driver.selectTab('credit.tabs.history');
   await driver.captureScreen('credit-history-agreement', 'credit.offer.openAgreement');
 });

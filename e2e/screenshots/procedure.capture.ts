@@ -15,9 +15,7 @@ test('promise form', async ({ driver, page, scenario }) => {
   await driver.pressButton('procedure.promiseDate');
   await driver.captureScreen('procedure-date-sheet', page.getByRole('dialog'));
 
-  // The first day of the next month, which is a valid date on all but one day of a month.
-  await page.getByTestId('react-native-paper-dates-next-month').click();
-  await page.getByRole('button', { name: '1', exact: true }).click();
+  await driver.selectMonthStart('next');
   await driver.fillField('procedure.promiseAmount', formatMoney(scenario.amountCents));
   await driver.fillField('procedure.contactPerson', scenario.credit.borrowerName);
   await driver.fillField('procedure.notes', 'Pagará en sucursal el día de su quincena.');

@@ -31,13 +31,17 @@ test('board', async ({ driver, page, scenario }) => {
   await driver.pressButton('supervisor.team.chooseDate');
   await driver.captureScreen('team-date-sheet', page.getByRole('dialog'));
 
-  await driver.pressButton('common.close');
+  await driver.selectMonthStart('prev');
+  await driver.captureScreen('team-earlier-date', driver.findText('$0.00'));
+
+  await page.getByRole('button', { name: driver.t('common.today'), exact: true }).click();
   await driver.findText(scenario.colleague.fullName).click();
   await driver.captureScreen('team-route-empty', 'supervisor.route.notAssigned.message');
 
   await driver.pressButton('common.back');
   await driver.setDevice({ isOnline: false });
   await driver.captureScreen('team-board-offline', 'supervisor.refresh.offline');
+  await driver.captureScrollEnd('team-board-end');
 });
 
 test("a collector's route", async ({ driver, page, scenario }) => {

@@ -1,6 +1,6 @@
-import { installTextScale } from './page-scripts';
 import { test as baseTest } from '@/e2e/support/fixtures';
 
+import { installTextScale } from './page-scripts';
 import { createScenario, NEARBY_POINT, type Scenario } from './scenario';
 import { ScreenDriver } from './screen-driver';
 import { DEFAULT_VARIANT, type Variant } from './variants';

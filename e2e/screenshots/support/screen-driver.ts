@@ -64,6 +64,12 @@ export class ScreenDriver extends AppDriver {
     await field.blur();
   }
 
+  /** Selects day 1 of an adjacent month in the open calendar. */
+  async selectMonthStart(month: 'prev' | 'next'): Promise<void> {
+    await this.page.getByTestId(`react-native-paper-dates-${month}-month`).click();
+    await this.page.getByRole('button', { name: '1', exact: true }).click();
+  }
+
   async openRoute({ collector }: Scenario): Promise<void> {
     await this.signIn(collector);
     await this.downloadRoute();
