@@ -35,6 +35,8 @@ export function useQueueQuery() {
   return useQuery({
     queryKey: createQueryKey('queue', 'entries', today),
     queryFn: () => listQueueEntries(database, getStartOfDate(today, user.timeZone)),
+    // A list that is kept while its screen is covered would be drawn first, with outdated states.
+    gcTime: 0,
   });
 }
 
