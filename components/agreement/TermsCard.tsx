@@ -1,4 +1,3 @@
-
 import { QuoteFigures } from '@/components/offer/QuoteFigures';
 import { PRODUCT_ICONS } from '@/components/offer/product-icons';
 import { Card } from '@/components/ui/Card';

@@ -1,9 +1,9 @@
-import { LargeAmount } from '@/components/ui/LargeAmount';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { LargeAmount } from '@/components/ui/LargeAmount';
 import { StatRow } from '@/components/ui/StatRow';
 import { colors } from '@/constants/colors';
 import { useTranslation } from '@/hooks/translation';

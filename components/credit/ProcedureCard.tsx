@@ -1,4 +1,3 @@
-import { useIsNarrowWindow } from '@/hooks/window';
 import { View } from 'react-native';
 
 import { OUTCOME_STYLES } from '@/components/outcome-styles';
@@ -12,6 +11,7 @@ import { IconTile } from '@/components/ui/Tile';
 import { spacing } from '@/constants/spacing';
 import { useSession } from '@/context/session';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { StoredProcedure } from '@/lib/db/procedures';
 import { formatMoney } from '@/lib/domain/money';
 import type { PromiseFollowUp } from '@/lib/domain/promise-follow-up';

@@ -1,8 +1,8 @@
-import { spacing } from '@/constants/spacing';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { tones } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/hooks/translation';
 import type { StatementLine } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/domain/money';

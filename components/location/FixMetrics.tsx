@@ -1,4 +1,3 @@
-import { useIsNarrowWindow } from '@/hooks/window';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { tones } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/hooks/translation';
+import { useIsNarrowWindow } from '@/hooks/window';
 import type { LocationFix } from '@/lib/device/services';
 import { computeDistanceM, formatDistance, type GeoPoint } from '@/lib/domain/distance';
 import { isSignalWeak } from '@/lib/domain/fix-quality';

@@ -1,5 +1,3 @@
-import { FixNotices } from './FixNotices';
-import { useIsShortWindow } from '@/hooks/window';
 import { useState } from 'react';
 
 import { GuaranteePin, VisitPin } from '@/components/map/Pin';
@@ -15,6 +13,7 @@ import { useSaveLocationMutation } from '@/hooks/locations';
 import { useGoBack } from '@/hooks/navigation';
 import { useReadOnlyReason } from '@/hooks/read-only-reason';
 import { useTranslation } from '@/hooks/translation';
+import { useIsShortWindow } from '@/hooks/window';
 import type { Guarantee } from '@/lib/api/generated';
 import type { CreditDetail } from '@/lib/db/credits';
 import type { LocationFix } from '@/lib/device/services';
@@ -24,6 +23,7 @@ import { getRegisteredPoint } from '@/lib/domain/pin-point';
 import { FixDetails } from './FixDetails';
 import { FixMap } from './FixMap';
 import { FixMetrics } from './FixMetrics';
+import { FixNotices } from './FixNotices';
 
 interface GeolocateScreenProps {
   title: string;

@@ -1,4 +1,3 @@
-import { useIsShortWindow } from '@/hooks/window';
 import { StyleSheet } from 'react-native';
 
 import { formatVisitAddress } from '@/components/route/visit-address';
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/spacing';
 import { useOpenVisit } from '@/hooks/open-visit';
 import { useTranslation } from '@/hooks/translation';
 import { useSortedVisits } from '@/hooks/visit-sort';
+import { useIsShortWindow } from '@/hooks/window';
 import type { RouteView } from '@/lib/db/route-view';
 import type { GeoPoint } from '@/lib/domain/distance';
 

@@ -1,8 +1,8 @@
-import { LargeAmount } from '@/components/ui/LargeAmount';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
+import { LargeAmount } from '@/components/ui/LargeAmount';
 import { StatRow } from '@/components/ui/StatRow';
 import { colors, tones } from '@/constants/colors';
 import { useTranslation } from '@/hooks/translation';

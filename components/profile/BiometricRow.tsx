@@ -1,4 +1,3 @@
-
 import { ListRow } from '@/components/ui/ListRow';
 import { IconTile } from '@/components/ui/Tile';
 import { useAuthStore } from '@/context/auth';

@@ -1,6 +1,6 @@
-import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { useCallback, useState } from 'react';
 
+import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { VisitList } from '@/components/route/VisitList';
 import { Banner } from '@/components/ui/Banner';
 import { useIsRouteClosed } from '@/hooks/clock';

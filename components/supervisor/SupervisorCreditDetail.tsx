@@ -1,9 +1,9 @@
-import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CreditTabs } from '@/components/credit/CreditTabs';
+import { ReadOnlyBanner } from '@/components/credit/ReadOnlyBanner';
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useReadOnlyReason } from '@/hooks/read-only-reason';

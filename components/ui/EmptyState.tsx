@@ -1,9 +1,9 @@
-import { useIsShortWindow } from '@/hooks/window';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
+import { useIsShortWindow } from '@/hooks/window';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

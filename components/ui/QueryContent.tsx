@@ -1,8 +1,8 @@
-import { ScreenContent } from './Screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ErrorState } from './ErrorState';
+import { ScreenContent } from './Screen';
 import { Skeleton } from './Skeleton';
 
 interface QueryContentProps<Data> {
