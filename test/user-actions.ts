@@ -41,6 +41,11 @@ export async function selectTab(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
+/** Finds the item by its label, because its role is `tab` on Android and `button` on iOS. */
+export async function selectTabBarItem(label: string): Promise<void> {
+  await fireEvent.press(await screen.findByLabelText(label));
+}
+
 /** Selects a day of the open calendar by its spoken date. */
 export async function selectCalendarDay(label: string | RegExp): Promise<void> {
   // The calendar renders no day until its empty container has been measured.

@@ -7,7 +7,7 @@ import { buildRouteBundle } from '../factories';
 import { recordLocation, recordProcedure, VISIT_ID } from '../field-work';
 import { mountApp } from '../render-app';
 import { createTestApp, getSession } from '../test-app';
-import { advanceTime, pressButton, selectTab, updateDevice } from '../user-actions';
+import { advanceTime, pressButton, selectTabBarItem, updateDevice } from '../user-actions';
 
 const ITEM_NAME = 'Gestión: ausente, Lucía Herrera';
 
@@ -168,10 +168,10 @@ it('clears the synced items at local midnight', async () => {
 it('shows an item that was saved while another tab was open', async () => {
   const app = await renderAfterSave({ isOnline: false });
   await screen.findByText('1 pendiente · sin conexión');
-  await selectTab('Ruta');
+  await selectTabBarItem('Ruta');
   await act(() => recordLocation(getSession(app)));
 
-  await selectTab('Envíos');
+  await selectTabBarItem('Envíos');
 
   expect(await screen.findByText('2 pendientes · sin conexión')).toBeOnTheScreen();
 });
