@@ -73,7 +73,7 @@ test('the calendar gives screen readers the full date of a day', async ({ app, p
   await page.getByRole('button', { name: 'Payment date' }).click();
 
   await expect(
-    page.getByRole('button', { name: moment().format('dddd, MMMM D'), exact: true }),
+    page.getByRole('radio', { name: moment().format('dddd, MMMM D'), exact: true }),
   ).toBeInViewport();
 });
 
