@@ -25,6 +25,7 @@ async function createScenario() {
     collector,
     supervisor,
     otherCollector: await api.createSignedInUser({ supervisorId: supervisor.id }),
+    colleague: await api.createColleague(supervisor),
     otherSupervisor: await api.createSignedInUser({ role: 'supervisor' }),
     visit,
     procedure,
@@ -90,8 +91,7 @@ const ENDPOINTS: Endpoint[] = [
   },
   {
     name: 'POST /visits/{id}/reassign',
-    send: (client, { visit, otherCollector }) =>
-      postReassignment({ client }, visit, otherCollector),
+    send: (client, { visit, colleague }) => postReassignment({ client }, visit, colleague),
     statuses: { collector: 403, otherCollector: 403, supervisor: 200, otherSupervisor: 404 },
   },
   {
