@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import { en } from './en';
 import { es } from './es';
 import { translators } from './translator';
@@ -13,6 +15,10 @@ function listPlaceholders(messages: object) {
 
 it('uses the same placeholders in both languages', () => {
   expect(listPlaceholders(en)).toEqual(listPlaceholders(es));
+});
+
+it("leaves moment's default locale unchanged", () => {
+  expect(moment.locale()).toBe('en');
 });
 
 describe('formatDate', () => {
